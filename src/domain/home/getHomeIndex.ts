@@ -1,0 +1,53 @@
+import type { Automation } from './automationTypes';
+import type { Accessory, Endpoint, HomeSnapshot, Room, Scene } from './types';
+
+export type HomeIndex = {
+  rooms: ReadonlyMap<string, Room>;
+  accessories: ReadonlyMap<string, Accessory>;
+  endpoints: ReadonlyMap<string, Endpoint>;
+  scenes: ReadonlyMap<string, Scene>;
+  automations: ReadonlyMap<string, Automation>;
+  endpointsByAccessoryId: ReadonlyMap<string, Endpoint[]>;
+};
+
+const indexCache = new WeakMap<HomeSnapshot, HomeIndex>();
+
+function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+  const itemsById = new Map<string, Item>();
+  items.forEach((item) => itemsById.set(item.id, item));
+  return itemsById;
+}
+
+function buildHomeIndex(snapshot: HomeSnapshot): HomeIndex {
+  const endpointsByAccessoryId = new Map<string, Endpoint[]>();
+  snapshot.accessories.forEach(({ id }) => endpointsByAccessoryId.set(id, []));
+  snapshot.endpoints.forEach((endpoint) =>
+    endpointsByAccessoryId.get(endpoint.accessoryId)?.push(endpoint),
+  );
+  return {
+    rooms: indexById(snapshot.rooms),
+    accessories: indexById(snapshot.accessories),
+    endpoints: indexById(snapshot.endpoints),
+    scenes: indexById(snapshot.scenes),
+    automations: indexById(snapshot.automations),
+    endpointsByAccessoryId,
+  };
+}
+
+/** Returns the objects of snapshot by id. Snapshots are immutable, so each is indexed once. */
+export function getHomeIndex(snapshot: HomeSnapshot): HomeIndex {
+  const index = indexCache.get(snapshot) ?? buildHomeIndex(snapshot);
+  indexCache.set(snapshot, index);
+  return index;
+}
+
+export function getRoomName(
+  snapshot: HomeSnapshot,
+  roomId: string | undefined,
+): string | undefined {
+  return roomId === undefined ? undefined : getHomeIndex(snapshot).rooms.get(roomId)?.name;
+}
+
+export function getAccessoryEndpoints(snapshot: HomeSnapshot, accessoryId: string): Endpoint[] {
+  return getHomeIndex(snapshot).endpointsByAccessoryId.get(accessoryId) ?? [];
+}

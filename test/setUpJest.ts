@@ -1,0 +1,12 @@
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// jest has no layout engine. The tall viewport makes FlashList render every row of a test home.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 393, height: 4000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 393, height: 4000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 393, height: 60 }),
+}));
