@@ -1,0 +1,21 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns CHROMIUM_PATH if it is set, and otherwise the path of the first Chromium on PATH. */
+export function findChromium() {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  if (CHROMIUM_PATH) return CHROMIUM_PATH;
+
+  const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
+    PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+  ).find((candidatePath) => existsSync(candidatePath));
+
+  if (!executablePath) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`,
+    );
+  }
+  return executablePath;
+}
