@@ -5,11 +5,11 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH if it is set, and otherwise the path of the first Chromium on PATH. */
 export function findChromium() {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) return CHROMIUM_PATH;
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
 
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
-    PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+    directories.map((directory) => path.join(directory, name)),
   ).find((candidatePath) => existsSync(candidatePath));
 
   if (!executablePath) {
