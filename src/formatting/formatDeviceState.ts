@@ -12,12 +12,13 @@ const ORDER_KEYS = { '<': 'below', '<=': 'atMost', '>': 'above', '>=': 'atLeast'
 /** The characteristics whose values do not read well after "is". */
 const VERBS: Partial<Record<CharacteristicName, 'detects' | 'reports' | 'isSetTo'>> = {
   motion: 'detects',
-  smoke: 'detects',
+  smoke: 'reports',
   leak: 'reports',
   carbonMonoxide: 'reports',
   carbonDioxide: 'reports',
   airQuality: 'reports',
   lowBattery: 'reports',
+  alarmState: 'reports',
   fault: 'reports',
   heatingMode: 'isSetTo',
   heaterCoolerMode: 'isSetTo',

@@ -6,6 +6,7 @@ import type {
   TimeTrigger,
   Trigger,
 } from '@/domain/home/automationTypes';
+import { getAccessoryEndpoints, getHomeIndex } from '@/domain/home/getHomeIndex';
 import type { HomeSnapshot } from '@/domain/home/types';
 import { dayjs } from '@/domain/time/dayjs';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
@@ -60,6 +61,20 @@ function formatSensorState(
   return t('schedule.state.changes', { device });
 }
 
+/** A name such as "Button 2" is ambiguous without the name of its remote. */
+function formatButtonName(endpointId: string, snapshot: HomeSnapshot): string {
+  const { accessories, endpoints } = getHomeIndex(snapshot);
+  const button = formatDeviceName(endpointId, snapshot);
+  const accessory = accessories.get(endpoints.get(endpointId)?.accessoryId ?? '');
+  if (!accessory || button.includes(accessory.name)) return button;
+  const buttons = getAccessoryEndpoints(snapshot, accessory.id).filter(
+    ({ kind }) => kind === 'button',
+  );
+  return buttons.length > 1
+    ? t('schedule.trigger.remoteButton', { remote: accessory.name, button })
+    : button;
+}
+
 function formatTrigger(trigger: Trigger, snapshot: HomeSnapshot, options: FormatOptions): string {
   switch (trigger.type) {
     case 'time':
@@ -71,7 +86,7 @@ function formatTrigger(trigger: Trigger, snapshot: HomeSnapshot, options: Format
     case 'timer':
       return formatTimer(trigger, options);
     case 'button': {
-      const device = formatDeviceName(trigger.endpointId, snapshot);
+      const device = formatButtonName(trigger.endpointId, snapshot);
       return t(`schedule.trigger.button.${trigger.press ?? 'any'}`, { device });
     }
     case 'sensor':

@@ -1,7 +1,7 @@
 import { expandOccurrences } from './expandOccurrences';
 import type { Occurrence, TimelineEntry } from './types';
 import type { Action, Automation } from '../home/automationTypes';
-import { getHomeIndex } from '../home/getHomeIndex';
+import { getHomeIndex, type HomeIndex } from '../home/getHomeIndex';
 import type { HomeSnapshot } from '../home/types';
 import { SECOND_MS } from '../time/durations';
 
@@ -20,14 +20,7 @@ function buildStartTemplates({ actions, unreadableActions }: Automation): EntryT
 
   const templates: EntryTemplate[] = [];
   actionsByEndpointId.forEach((endpointActions, endpointId) => {
-    const powerOff = endpointActions.find(
-      ({ characteristic, value }) => characteristic === 'power' && !value,
-    );
-    templates.push({
-      kind: 'change',
-      endpointId,
-      actions: powerOff ? [powerOff] : endpointActions,
-    });
+    templates.push({ kind: 'change', endpointId, actions: endpointActions });
   });
   if (unreadableActions.includes('shortcut')) templates.push({ kind: 'shortcut', actions: [] });
   // HomeKit can omit media actions entirely, so an automation without actions may still act.
@@ -69,11 +62,10 @@ function createEntry(
 }
 
 /** Orders by endpoint name, with the entries that have no endpoint last. */
-function compareEndpoints(first: TimelineEntry, second: TimelineEntry, snapshot: HomeSnapshot) {
+function compareEndpoints(first: TimelineEntry, second: TimelineEntry, { endpoints }: HomeIndex) {
   if (first.endpointId === undefined || second.endpointId === undefined) {
     return Number(first.endpointId === undefined) - Number(second.endpointId === undefined);
   }
-  const { endpoints } = getHomeIndex(snapshot);
   return nameCollator.compare(
     endpoints.get(first.endpointId)?.name ?? '',
     endpoints.get(second.endpointId)?.name ?? '',
@@ -111,8 +103,9 @@ export function buildEntries(
     }
   }
 
+  const homeIndex = getHomeIndex(snapshot);
   return entries.sort(
     (first, second) =>
-      first.timestampMs - second.timestampMs || compareEndpoints(first, second, snapshot),
+      first.timestampMs - second.timestampMs || compareEndpoints(first, second, homeIndex),
   );
 }

@@ -1,8 +1,14 @@
 import { applyOperator } from './applyOperator';
 import type { ConditionContext } from './types';
-import type { BoundaryCondition, SolarEvent, WindowCondition } from '../home/automationTypes';
+import type {
+  BoundaryCondition,
+  SolarEvent,
+  SolarTime,
+  WindowCondition,
+} from '../home/automationTypes';
+import type { HomeLocation } from '../home/types';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/durations';
-import { getDayStartMs, getEpochDay, getUtcOffsetMinutes } from '../time/localTime';
+import { getEpochDay, getUtcOffsetMinutes } from '../time/localTime';
 import { getSolarEventMs, getSolarTimes, hasCoordinates } from '../time/solar';
 
 /** The home hub computes solar times from its own coordinates, so they can differ by this much. */
@@ -17,8 +23,9 @@ const NOMINAL_SOLAR_TIMES_MS = { sunrise: 6 * HOUR_MS, sunset: 18 * HOUR_MS };
  */
 function getSolarDay(event: SolarEvent, { timestampMs, location }: ConditionContext): number {
   const epochDay = getEpochDay(timestampMs, location.timeZone);
-  const previousSunsetMs = getSolarTimes(epochDay - 1, location).sunsetMs ?? -Infinity;
-  if (previousSunsetMs < getDayStartMs(epochDay, location.timeZone)) return epochDay;
+  const previousSunsetMs = getSolarTimes(epochDay - 1, location).sunsetMs;
+  if (previousSunsetMs === undefined) return epochDay;
+  if (getEpochDay(previousSunsetMs, location.timeZone) < epochDay) return epochDay;
 
   const previousDayEndMs =
     event === 'sunrise'
@@ -27,23 +34,34 @@ function getSolarDay(event: SolarEvent, { timestampMs, location }: ConditionCont
   return timestampMs <= previousDayEndMs ? epochDay - 1 : epochDay;
 }
 
-/** Returns the instant of boundary on epochDay, or an infinity if the solar event does not occur. */
+/** An event that does not occur on epochDay is infinitely far in the past or in the future. */
+function getSolarBoundaryMs(
+  { event, offsetMinutes }: SolarTime,
+  epochDay: number,
+  location: HomeLocation,
+): number {
+  const times = getSolarTimes(epochDay, location);
+  const eventMs = getSolarEventMs(times, event);
+  if (eventMs !== undefined) return eventMs + offsetMinutes * MINUTE_MS;
+  const pastEvent = times.isPolarNight ? 'sunset' : 'sunrise';
+  return event === pastEvent ? -Infinity : Infinity;
+}
+
 function getBoundaryMs(
   boundary: BoundaryCondition,
   epochDay: number,
   { timestampMs, location }: ConditionContext,
 ): number {
+  if (boundary.type === 'solar' && hasCoordinates(location)) {
+    return getSolarBoundaryMs(boundary, epochDay, location);
+  }
+  const timeOfDayMs =
+    boundary.type === 'time'
+      ? boundary.secondOfDay * SECOND_MS
+      : NOMINAL_SOLAR_TIMES_MS[boundary.event];
   // The offset at timestampMs makes a comparison of instants equal to one of clock times.
-  const midnightMs =
-    epochDay * DAY_MS - getUtcOffsetMinutes(timestampMs, location.timeZone) * MINUTE_MS;
-  if (boundary.type === 'time') return midnightMs + boundary.secondOfDay * SECOND_MS;
-  if (!hasCoordinates(location)) return midnightMs + NOMINAL_SOLAR_TIMES_MS[boundary.event];
-
-  const times = getSolarTimes(epochDay, location);
-  const eventMs = getSolarEventMs(times, boundary.event);
-  if (eventMs !== undefined) return eventMs + boundary.offsetMinutes * MINUTE_MS;
-  const pastEvent = times.isPolarNight ? 'sunset' : 'sunrise';
-  return boundary.event === pastEvent ? -Infinity : Infinity;
+  const utcOffsetMs = getUtcOffsetMinutes(timestampMs, location.timeZone) * MINUTE_MS;
+  return epochDay * DAY_MS + timeOfDayMs - utcOffsetMs;
 }
 
 export function evaluateBoundary(

@@ -4,8 +4,26 @@ import type { TimeRange } from './types';
 import type { Automation, SolarTrigger, TimedTrigger, TimeTrigger } from '../home/automationTypes';
 import type { HomeLocation } from '../home/types';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
-import { getEpochDay, getWeekday, resolveWallClock, type ResolvedTime } from '../time/localTime';
+import {
+  getUtcOffsetMinutes,
+  getWeekday,
+  resolveWallClock,
+  type ResolvedTime,
+} from '../time/localTime';
 import { getSolarEventMs, getSolarTimes } from '../time/solar';
+
+/**
+ * How far a fire time can lie from its nominal time: a clock time by a change of the UTC offset,
+ * and a solar event by its distance from noon.
+ */
+const MAX_DEVIATIONS_MS = { time: 3 * HOUR_MS, solar: 27 * HOUR_MS };
+
+/** Returns the clock time, or noon plus the solar offset, in milliseconds after midnight. */
+function getNominalTimeMs(trigger: TimeTrigger | SolarTrigger): number {
+  return trigger.type === 'time'
+    ? trigger.hour * HOUR_MS + trigger.minute * MINUTE_MS
+    : DAY_MS / 2 + trigger.offsetMinutes * MINUTE_MS;
+}
 
 function matchesDate({ month, day, weekday }: TimeTrigger, epochDay: number): boolean {
   return (
@@ -17,8 +35,7 @@ function matchesDate({ month, day, weekday }: TimeTrigger, epochDay: number): bo
 
 function getClockFireTime(trigger: TimeTrigger, epochDay: number, { timeZone }: HomeLocation) {
   if (!matchesDate(trigger, epochDay)) return undefined;
-  const wallClockMs = epochDay * DAY_MS + trigger.hour * HOUR_MS + trigger.minute * MINUTE_MS;
-  return resolveWallClock(wallClockMs, timeZone);
+  return resolveWallClock(epochDay * DAY_MS + getNominalTimeMs(trigger), timeZone);
 }
 
 function getSolarFireTime(trigger: SolarTrigger, epochDay: number, location: HomeLocation) {
@@ -36,10 +53,12 @@ export function expandTrigger(
 ): ResolvedTime[] {
   if (trigger.type === 'timer') return expandTimer(trigger, location.timeZone, range);
 
-  // A solar event or a DST transition can move a fire time to an adjacent date.
-  const offsetMs = trigger.type === 'solar' ? trigger.offsetMinutes * MINUTE_MS : 0;
-  const firstDay = getEpochDay(range.startMs - offsetMs, location.timeZone) - 1;
-  const lastDay = getEpochDay(range.endMs - offsetMs, location.timeZone) + 1;
+  const { startMs, endMs } = range;
+  const nominalUtcTimeMs =
+    getNominalTimeMs(trigger) - getUtcOffsetMinutes(startMs, location.timeZone) * MINUTE_MS;
+  const maxDeviationMs = MAX_DEVIATIONS_MS[trigger.type];
+  const firstDay = Math.ceil((startMs - nominalUtcTimeMs - maxDeviationMs) / DAY_MS);
+  const lastDay = Math.floor((endMs - nominalUtcTimeMs + maxDeviationMs) / DAY_MS);
 
   const times: ResolvedTime[] = [];
   for (let epochDay = firstDay; epochDay <= lastDay; epochDay++) {
@@ -48,9 +67,7 @@ export function expandTrigger(
       trigger.type === 'time'
         ? getClockFireTime(trigger, epochDay, location)
         : getSolarFireTime(trigger, epochDay, location);
-    if (time && time.timestampMs > range.startMs && time.timestampMs <= range.endMs) {
-      times.push(time);
-    }
+    if (time && time.timestampMs > startMs && time.timestampMs <= endMs) times.push(time);
   }
   return times;
 }

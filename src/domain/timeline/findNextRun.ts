@@ -11,6 +11,8 @@ const ANNUAL_SEARCH_LIMIT_MS = (366 + 7) * DAY_MS;
 /** Covers the longest gap between two leap days. */
 const DATE_SEARCH_LIMIT_MS = 8 * 366 * DAY_MS;
 
+const MAX_STEP_MS = 16 * DAY_MS;
+
 function getSearchLimitMs(trigger: Trigger, location: HomeLocation): number {
   switch (trigger.type) {
     case 'time':
@@ -34,10 +36,10 @@ export function findNextRun(
   const searchEndMs =
     nowMs + Math.max(...automation.triggers.map((trigger) => getSearchLimitMs(trigger, home)));
 
-  // Most automations run within a day, so the range starts at one day and doubles.
+  // Most automations run within a day, so the search starts with one day and doubles its step.
   let startMs = nowMs;
-  for (let durationMs = DAY_MS; startMs < searchEndMs; durationMs *= 2) {
-    const endMs = Math.min(startMs + durationMs, searchEndMs);
+  for (let stepMs = DAY_MS; startMs < searchEndMs; stepMs = Math.min(2 * stepMs, MAX_STEP_MS)) {
+    const endMs = startMs + stepMs;
     const occurrence = expandOccurrences(automation, home, { startMs, endMs })[0];
     if (occurrence) return occurrence;
     startMs = endMs;
