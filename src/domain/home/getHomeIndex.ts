@@ -51,3 +51,18 @@ export function getRoomName(
 export function getAccessoryEndpoints(snapshot: HomeSnapshot, accessoryId: string): Endpoint[] {
   return getHomeIndex(snapshot).endpointsByAccessoryId.get(accessoryId) ?? [];
 }
+
+export function findEndpoint(snapshot: HomeSnapshot, endpointId: string | undefined) {
+  return endpointId === undefined ? undefined : getHomeIndex(snapshot).endpoints.get(endpointId);
+}
+
+/** Returns the distinct accessories that own the endpoints of references, in order of appearance. */
+export function getAccessoryIds(
+  snapshot: HomeSnapshot,
+  references: { endpointId?: string }[],
+): string[] {
+  const accessoryIds = references.flatMap(
+    ({ endpointId }) => findEndpoint(snapshot, endpointId)?.accessoryId ?? [],
+  );
+  return [...new Set(accessoryIds)];
+}
