@@ -1,0 +1,30 @@
+import { useHomeState } from '@/state/hooks';
+
+import { IconWell } from './ui/IconWell';
+import { Row, RowText } from './ui/Row';
+import { RowCard } from './ui/RowCard';
+
+type Props = { selectedHomeId: string | undefined; onSelect(homeId: string): void };
+
+export function HomeOptions({ selectedHomeId, onSelect }: Props) {
+  const homes = useHomeState((state) => state.homes);
+  return (
+    <RowCard>
+      {homes.map(({ id, name }) => {
+        const isSelected = id === selectedHomeId;
+        return (
+          <Row
+            key={id}
+            role="radio"
+            aria-checked={isSelected}
+            leading={<IconWell icon="home-outline" tone={isSelected ? 'accent' : 'neutral'} />}
+            indicator={isSelected ? 'check' : undefined}
+            onPress={() => onSelect(id)}
+          >
+            <RowText title={name} />
+          </Row>
+        );
+      })}
+    </RowCard>
+  );
+}

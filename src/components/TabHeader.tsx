@@ -1,0 +1,27 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { HomePicker } from './HomePicker';
+import { Column } from './ui/Column';
+import { Text } from './ui/Text';
+
+/** `children` are the tab's own header buttons. */
+export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>) {
+  return (
+    <Column className="flex-row items-center gap-2 pb-2">
+      <View className="flex-1">
+        <HomePicker />
+        <Text
+          role="heading"
+          size="title"
+          weight="bold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+        >
+          {title}
+        </Text>
+      </View>
+      {children}
+    </Column>
+  );
+}

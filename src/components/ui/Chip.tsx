@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+
+import { usePalette } from './palette';
+import { Text } from './Text';
+import { type Tone, TONES } from './tones';
+
+export function Chip({ label, tone = 'neutral' }: { label: string; tone?: Tone }) {
+  const palette = usePalette();
+  const { background, foreground } = TONES[tone];
+  return (
+    <View
+      className="max-w-full rounded-[10px] px-2 py-px"
+      style={{ backgroundColor: palette[background] }}
+    >
+      <Text size="chip" weight="semibold" color={foreground}>
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export const SCREEN_MARGIN = 16;
+export const TAB_BAR_HEIGHT = 64;
+
+const COMPACT_WIDTH = 360;
+
+/** The distance from the bottom of the screen to the floating tab bar. */
+export function useTabBarOffset(): number {
+  return Math.max(useSafeAreaInsets().bottom - 12, 12);
+}
+
+/** The padding that lets a tab's content scroll clear of the tab bar. */
+export function useTabBarPadding(): number {
+  return useTabBarOffset() + TAB_BAR_HEIGHT + SCREEN_MARGIN;
+}
+
+/** The padding that keeps content clear of the home indicator. */
+export function useBottomPadding(): number {
+  return useSafeAreaInsets().bottom + SCREEN_MARGIN;
+}
+
+/** True when a row has little room for text: on a small phone, or with large Dynamic Type. */
+export function useIsCompact(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < COMPACT_WIDTH;
+}

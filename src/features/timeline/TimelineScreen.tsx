@@ -1,0 +1,101 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { minBy, xor } from 'es-toolkit';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { TabHeader } from '@/components/TabHeader';
+import { Column } from '@/components/ui/Column';
+import { useTabBarPadding } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenGlow } from '@/components/ui/ScreenGlow';
+import { useRefreshControl } from '@/components/useRefreshControl';
+import { useSnapshot, useTimeline } from '@/state/hooks';
+import { t } from '@/translations';
+
+import { buildTimelineItems, type TimelineItem } from './buildTimelineItems';
+import { EmptyTimeline } from './components/EmptyTimeline';
+import { SummaryCard } from './components/SummaryCard';
+import { TimelineBanners } from './components/TimelineBanners';
+import { TimelineItemView } from './components/TimelineItemView';
+import { useExpiryAnimation } from './useExpiryAnimation';
+
+/** Leaves room for the sticky day header above a card that is scrolled to. */
+const STICKY_HEADER_HEIGHT = 36;
+
+export function TimelineScreen() {
+  const { home } = useSnapshot();
+  const timeline = useTimeline((state) => state);
+  const refreshControl = useRefreshControl();
+  const paddingBottom = useTabBarPadding();
+  const listRef = useRef<FlashListRef<TimelineItem>>(null);
+  const [listTop, setListTop] = useState(0);
+  const [expandedTimestamps, setExpandedTimestamps] = useState<number[]>([]);
+  useScrollToTop(listRef);
+  useExpiryAnimation(listRef);
+
+  const items = useMemo(
+    () => buildTimelineItems(timeline, home.timeZone, expandedTimestamps),
+    [timeline, home.timeZone, expandedTimestamps],
+  );
+  const dayIndexes = useMemo(
+    () => items.flatMap(({ type }, index) => (type === 'day' ? index : [])),
+    [items],
+  );
+
+  const toggleCard = useCallback(
+    (timestampMs: number) => setExpandedTimestamps((current) => xor(current, [timestampMs])),
+    [],
+  );
+
+  const renderItem = useCallback<ListRenderItem<TimelineItem>>(
+    ({ item, target }) => {
+      const content = <TimelineItemView item={item} onToggleCard={toggleCard} />;
+      if (target !== 'StickyHeader') return content;
+      return (
+        <View className="overflow-hidden bg-background">
+          <ScreenGlow offsetY={listTop} />
+          {content}
+        </View>
+      );
+    },
+    [listTop, toggleCard],
+  );
+
+  function scrollToTime(timestampMs: number) {
+    const cards = items.filter((item) => item.type === 'cardHeader');
+    const item = minBy(cards, (card) => Math.abs(card.timestampMs - timestampMs));
+    if (item)
+      listRef.current?.scrollToItem({ item, animated: true, viewOffset: -STICKY_HEADER_HEIGHT });
+  }
+
+  return (
+    <Screen>
+      <TabHeader title={t('common.tab.Timeline')} />
+      <View className="flex-1" onLayout={({ nativeEvent }) => setListTop(nativeEvent.layout.y)}>
+        <FlashList
+          key={home.id}
+          ref={listRef}
+          testID="timeline-list"
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={({ key }) => key}
+          getItemType={({ type }) => type}
+          stickyHeaderIndices={dayIndexes}
+          contentContainerStyle={{ paddingBottom }}
+          ListHeaderComponent={
+            <Column className="gap-3 pt-1 pb-3">
+              <TimelineBanners />
+              {timeline.entries.length > 0 ? (
+                <SummaryCard onSelectTime={scrollToTime} />
+              ) : (
+                <EmptyTimeline />
+              )}
+            </Column>
+          }
+          {...refreshControl}
+        />
+      </View>
+    </Screen>
+  );
+}

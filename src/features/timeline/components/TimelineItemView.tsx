@@ -1,0 +1,53 @@
+import { CardSegment } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { t } from '@/translations';
+
+import type { TimelineItem } from '../buildTimelineItems';
+import { CardHeader } from './CardHeader';
+import { DayHeader } from './DayHeader';
+import { EntryRow } from './EntryRow';
+import { ExpanderRow } from './ExpanderRow';
+import { UntimedRow } from './UntimedRow';
+
+type Props = { item: TimelineItem; onToggleCard(timestampMs: number): void };
+
+function renderContent({ item, onToggleCard }: Props) {
+  switch (item.type) {
+    case 'day':
+      return <DayHeader timestampMs={item.timestampMs} />;
+    case 'cardHeader':
+      return (
+        <CardSegment isFirst>
+          <CardHeader entries={item.entries} isMixed={item.isMixed} />
+        </CardSegment>
+      );
+    case 'entry':
+      return (
+        <CardSegment isLast={item.isLast} hasSeparator={!item.isFirst}>
+          <EntryRow entry={item.entry} showsSource={item.isMixed} />
+        </CardSegment>
+      );
+    case 'expander':
+      return (
+        <CardSegment isLast>
+          <ExpanderRow
+            hiddenEntries={item.hiddenEntries}
+            onPress={() => onToggleCard(item.timestampMs)}
+          />
+        </CardSegment>
+      );
+    case 'untimedHeader':
+      return <SectionHeader title={t('timeline.untimed.title')} />;
+    case 'untimed':
+      return (
+        <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+          <UntimedRow automation={item.automation} />
+        </CardSegment>
+      );
+  }
+}
+
+export function TimelineItemView(props: Props) {
+  return <Column>{renderContent(props)}</Column>;
+}

@@ -1,0 +1,86 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { SCREEN_MARGIN, TAB_BAR_HEIGHT, useTabBarOffset } from '@/components/ui/layout';
+import { MOTION_TIMING } from '@/components/ui/motion';
+import { Text } from '@/components/ui/Text';
+import type { TabParamList } from '@/routes';
+import { t } from '@/translations';
+
+const MAX_TAB_WIDTH = 104;
+const BAR_PADDING = 4;
+
+const TAB_ICONS: Record<keyof TabParamList, IconName> = {
+  Timeline: 'timeline-clock-outline',
+};
+
+function TabBarBackground() {
+  if (isLiquidGlassAvailable()) {
+    return <GlassView style={[StyleSheet.absoluteFill, { borderRadius: TAB_BAR_HEIGHT / 2 }]} />;
+  }
+  return (
+    <View className="absolute inset-0 overflow-hidden rounded-full">
+      <BlurView intensity={60} style={StyleSheet.absoluteFill} />
+      <View className="flex-1 rounded-full border border-glass-edge bg-glass" />
+    </View>
+  );
+}
+
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const bottom = useTabBarOffset();
+  const availableWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + BAR_PADDING);
+  const tabWidth = Math.min(MAX_TAB_WIDTH, availableWidth / state.routes.length);
+  const pillOffset = state.index * tabWidth;
+  const pillStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(pillOffset, MOTION_TIMING) }],
+  }));
+
+  return (
+    <View pointerEvents="box-none" className="absolute inset-x-0 items-center" style={{ bottom }}>
+      <View
+        role="tablist"
+        className="flex-row rounded-full shadow-[0_6px_24px_#00000024]"
+        style={{ height: TAB_BAR_HEIGHT, padding: BAR_PADDING }}
+      >
+        <TabBarBackground />
+        <Animated.View
+          className="absolute inset-y-1 left-1 rounded-full bg-selection"
+          style={[{ width: tabWidth }, pillStyle]}
+        />
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParamList;
+          const isSelected = index === state.index;
+          const color = isSelected ? 'tab-selected' : 'muted';
+          return (
+            <Pressable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => {
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                navigation.navigate(name);
+              }}
+              className="items-center justify-center gap-0.5 active:opacity-60"
+              style={{ width: tabWidth }}
+            >
+              <Icon name={TAB_ICONS[name]} size={24} color={color} />
+              <Text
+                size="caption"
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={color}
+                maxFontSizeMultiplier={1.1}
+                numberOfLines={1}
+              >
+                {t(`common.tab.${name}`)}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
