@@ -1,0 +1,31 @@
+import type { Coordinates } from '@/domain/home/types';
+import { createEmitter } from '@/services/createEmitter';
+import type { LocaleSettings, SystemService } from '@/services/system/SystemService';
+import { asyncNoop, delay, noop } from 'es-toolkit';
+
+const POSITION_LATENCY_MS = 600;
+
+type Behavior = { locale: LocaleSettings; clockOffsetMs: number; position: Coordinates | 'denied' };
+
+export type FakeSystem = ReturnType<typeof createFakeSystem>;
+
+export function createFakeSystem() {
+  const foregroundEvents = createEmitter();
+  const behavior: Behavior = {
+    locale: { timeZone: 'Europe/London', uses24HourClock: true, temperatureUnit: 'celsius' },
+    clockOffsetMs: 0,
+    position: { latitude: 50.21, longitude: -5.48 },
+  };
+
+  const service: SystemService = {
+    getNowMs: () => Date.now() + behavior.clockOffsetMs,
+    getLocaleSettings: () => behavior.locale,
+    subscribeToForeground: foregroundEvents.addListener,
+    requestCoordinates: () => delay(POSITION_LATENCY_MS).then(() => behavior.position),
+    playHaptic: noop,
+    openSettings: asyncNoop,
+    openHomeApp: asyncNoop,
+  };
+
+  return { service, behavior, enterForeground: () => foregroundEvents.emitEvent() };
+}
