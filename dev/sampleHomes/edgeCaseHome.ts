@@ -55,9 +55,14 @@ export const edgeCaseHome = createHome({
   accessories: [lamp, lock, thermostat, strip, purifier, ...downlights],
   actionSets: [allOffScene],
   triggers: [
-    createTimerTrigger('Keep the printer awake', 0, switchOn(getService(strip, 1)), {
-      recurrence: { minute: 5 },
-    }),
+    createTimerTrigger(
+      'Keep the printer awake',
+      Date.UTC(2026, 0, 1),
+      switchOn(getService(strip, 1)),
+      {
+        recurrence: { minute: 5 },
+      },
+    ),
     createTimeTrigger(
       'Get the guest room ready for the evening',
       '22:00',

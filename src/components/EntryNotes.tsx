@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import type { TimelineEntry } from '@/domain/timeline/types';
 import { formatEntryUncertainty } from '@/formatting/formatCondition';
 import { formatDuration } from '@/formatting/formatTime';
@@ -5,7 +7,6 @@ import { useFormatOptions, useSnapshot } from '@/state/hooks';
 import { t } from '@/translations';
 
 import { Chip } from './ui/Chip';
-import { RowLine } from './ui/Row';
 import { Text } from './ui/Text';
 
 /** Says whether entry may not run and why, and how often it repeats. */
@@ -15,12 +16,12 @@ export function EntryNotes({ entry }: { entry: TimelineEntry }) {
   return (
     <>
       {entry.isConditional && (
-        <RowLine>
+        <View className="flex-row items-start gap-1.5 pb-0.5">
           <Chip tone="warning" label={t('timeline.mayNotRun')} />
-          <Text size="detail" color="muted" className="shrink">
+          <Text size="detail" color="muted" className="flex-1">
             {formatEntryUncertainty(entry, snapshot, options)}
           </Text>
-        </RowLine>
+        </View>
       )}
       {entry.repeatIntervalMinutes !== undefined && (
         <Text size="detail" color="muted">

@@ -40,7 +40,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
       <View
         pointerEvents="box-none"
         className="absolute inset-x-0 items-center px-3"
-        style={{ top: Math.max(top, 10) }}
+        style={{ top: Math.max(top - 4, 8) }}
       >
         {toast && (
           <Animated.View

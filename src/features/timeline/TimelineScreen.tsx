@@ -38,8 +38,9 @@ export function TimelineScreen() {
     () => buildTimelineItems(timeline, home.timeZone, expandedTimestamps),
     [timeline, home.timeZone, expandedTimestamps],
   );
-  const dayIndexes = useMemo(
-    () => items.flatMap(({ type }, index) => (type === 'day' ? index : [])),
+  const headerIndexes = useMemo(
+    () =>
+      items.flatMap(({ type }, index) => (type === 'day' || type === 'untimedHeader' ? index : [])),
     [items],
   );
 
@@ -81,7 +82,7 @@ export function TimelineScreen() {
           renderItem={renderItem}
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
-          stickyHeaderIndices={dayIndexes}
+          stickyHeaderIndices={headerIndexes}
           contentContainerStyle={{ paddingBottom }}
           ListHeaderComponent={
             <Column className="gap-3 pt-1 pb-3">

@@ -51,7 +51,7 @@ export function CardHeader({ entries, isMixed }: Props) {
 
   return (
     <View className="px-3.5">
-      <View className="-mb-1.5 min-h-11 flex-row items-center gap-2 pt-1.5">
+      <View className="min-h-11 flex-row items-center gap-2 pt-0.5">
         <Text size="section" weight="bold" hasTabularFigures>
           {formatTime(firstEntry.timestampMs, options)}
         </Text>
@@ -60,11 +60,7 @@ export function CardHeader({ entries, isMixed }: Props) {
             ? t('timeline.automationCount', { count: groups.length })
             : formatEntrySource(firstEntry, snapshot, options)}
         </Text>
-        {!isMixed && (
-          <View className="-my-[3px]">
-            <RunAllButton entries={entries} showsName={false} />
-          </View>
-        )}
+        {!isMixed && <RunAllButton entries={entries} showsName={false} />}
       </View>
       {isMixed ? (
         <View className="flex-row flex-wrap gap-x-2">

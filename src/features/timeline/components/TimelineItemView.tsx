@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { CardSegment } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -25,7 +27,9 @@ function renderContent({ item, onToggleCard }: Props) {
     case 'entry':
       return (
         <CardSegment isLast={item.isLast} hasSeparator={!item.isFirst}>
-          <EntryRow entry={item.entry} showsSource={item.isMixed} />
+          <View className={item.isFirst ? '-mt-1.5' : undefined}>
+            <EntryRow entry={item.entry} showsSource={item.isMixed} />
+          </View>
         </CardSegment>
       );
     case 'expander':
