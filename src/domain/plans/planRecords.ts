@@ -46,11 +46,10 @@ const tombstoneSchema = z.object({
   imageFile: imageFileSchema.optional(),
 });
 
-export const recordSchema = z.discriminatedUnion('kind', [
-  planSchema,
-  markerSchema,
-  tombstoneSchema,
-]);
+/** Compiled, because a launch validates up to 900 records. */
+export const recordSchema = z.compile(
+  z.discriminatedUnion('kind', [planSchema, markerSchema, tombstoneSchema]),
+);
 
 export type PlanRecord = z.infer<typeof planSchema>;
 export type MarkerRecord = z.infer<typeof markerSchema>;
