@@ -116,3 +116,7 @@ export function getOptionName(
 ): OptionName | undefined {
   return CHARACTERISTIC_DEFINITIONS[characteristic].options?.[Number(value)];
 }
+
+export function getOptionValue(characteristic: CharacteristicName, option: OptionName): number {
+  return CHARACTERISTIC_DEFINITIONS[characteristic].options?.indexOf(option) ?? -1;
+}

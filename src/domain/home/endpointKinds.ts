@@ -70,3 +70,8 @@ export function isControlKind(kind: EndpointKind): boolean {
   const category = getCategory(kind);
   return kind !== 'other' && category !== 'sensor' && category !== 'button';
 }
+
+/** True for kinds whose state is on or off. */
+export function isSwitchable(kind: EndpointKind): boolean {
+  return ENDPOINT_KIND_DEFINITIONS[kind].stateCharacteristic === 'power';
+}

@@ -1,7 +1,8 @@
 import { compact, minBy, once, orderBy } from 'es-toolkit';
 
 import type { Coordinates } from '../home/types';
-import { createSearchText, type Searchable, searchItems } from '../search/searchItems';
+import { createSearchText, type Searchable } from '../search/searchIndex';
+import { searchItems } from '../search/searchItems';
 import { isValidTimeZone } from '../time/localTime';
 
 const MAX_RESULT_COUNT = 12;

@@ -1,7 +1,8 @@
-import { createTypoMatcher } from './createTypoMatcher';
-import { normalizeText, splitQuery } from './normalizeText';
+import { range } from 'es-toolkit';
 
-const FIELD_END = '\n';
+import { splitQuery } from './normalizeText';
+import { getSearchIndex, type Posting, type Searchable } from './searchIndex';
+import { allowsTypo, matchPrefixWithTypo } from './typos';
 
 /** The ranks of a match within one field. Lower is better. */
 const WHOLE_FIELD_RANK = 0;
@@ -10,74 +11,61 @@ const WORD_START_RANK = 2;
 const INSIDE_WORD_RANK = 3;
 const RANKS_PER_FIELD = 4;
 
-export type Searchable = { searchText: string };
+/** The rank of each matching item, by its index. */
+type Ranks = Map<number, number>;
 
-/** Returns the index of a match in searchText, or -1. */
-type MatchFinder = (searchText: string) => number;
-
-/** Joins fields, most important first. Every word follows a space, and a line break ends a field. */
-export function createSearchText(fields: string[]): string {
-  return fields.map((field) => ` ${normalizeText(field)}${FIELD_END}`).join('');
-}
-
-/** Finds word in the most important field that has it, at a word start if that field has one. */
-function createExactFinder(word: string): MatchFinder {
-  const wordAtStart = ` ${word}`;
-  return (searchText) => {
-    const index = searchText.indexOf(word);
-    if (index < 0 || searchText[index - 1] === ' ') return index;
-    const spaceIndex = searchText.indexOf(wordAtStart, index);
-    const isInSameField = spaceIndex >= 0 && spaceIndex < searchText.indexOf(FIELD_END, index);
-    return isInSameField ? spaceIndex + 1 : index;
-  };
-}
-
-function createTolerantFinder(word: string): MatchFinder {
-  const findExact = createExactFinder(word);
-  const findTypo = createTypoMatcher(word);
-  return (searchText) => {
-    const index = findExact(searchText);
-    return index >= 0 ? index : (findTypo(searchText)?.start ?? -1);
-  };
-}
-
-function rankMatch(searchText: string, index: number, wordLength: number): number {
-  let fieldRank = 0;
-  let fieldStart = 1;
-  let fieldEnd = searchText.indexOf(FIELD_END);
-  while (fieldEnd < index) {
-    fieldRank += RANKS_PER_FIELD;
-    fieldStart = fieldEnd + 2;
-    fieldEnd = searchText.indexOf(FIELD_END, fieldEnd + 1);
+/** bestRank is what the match earns if its word is alone in its field. */
+function addPostings(ranks: Ranks, postings: Posting[] = [], bestRank: number) {
+  for (const { itemIndex, fieldIndex, wordIndex, fieldWordCount } of postings) {
+    let rank = bestRank;
+    if (fieldWordCount > 1 && rank < FIELD_START_RANK) rank = FIELD_START_RANK;
+    if (wordIndex > 0 && rank < WORD_START_RANK) rank = WORD_START_RANK;
+    rank += fieldIndex * RANKS_PER_FIELD;
+    if (rank < (ranks.get(itemIndex) ?? Infinity)) ranks.set(itemIndex, rank);
   }
-  if (index === fieldStart) {
-    return fieldRank + (index + wordLength === fieldEnd ? WHOLE_FIELD_RANK : FIELD_START_RANK);
-  }
-  return fieldRank + (searchText[index - 1] === ' ' ? WORD_START_RANK : INSIDE_WORD_RANK);
 }
 
-function findMatches<Item extends Searchable>(
-  items: Item[],
-  words: string[],
-  createFinder: (word: string) => MatchFinder,
-): Item[] {
-  let candidates = items;
-  let ranks: number[] = [];
-  for (const word of words) {
-    const findMatch = createFinder(word);
-    const previousRanks = ranks;
-    ranks = [];
-    candidates = candidates.filter(({ searchText }, candidateIndex) => {
-      const index = findMatch(searchText);
-      if (index < 0) return false;
-      ranks.push((previousRanks[candidateIndex] ?? 0) + rankMatch(searchText, index, word.length));
-      return true;
-    });
+function rankExactMatches(items: Searchable[], queryWord: string): Ranks {
+  const { words, postingsByWord } = getSearchIndex(items);
+  const ranks: Ranks = new Map();
+  for (const word of words.filter((candidate) => candidate.includes(queryWord))) {
+    const partialRank = word.startsWith(queryWord) ? FIELD_START_RANK : INSIDE_WORD_RANK;
+    addPostings(
+      ranks,
+      postingsByWord.get(word),
+      word === queryWord ? WHOLE_FIELD_RANK : partialRank,
+    );
   }
-  // Ranks are small integers, so a stable bucket sort replaces a comparison sort.
-  const buckets: Item[][] = [];
-  candidates.forEach((item, index) => (buckets[ranks[index] ?? 0] ??= []).push(item));
-  return buckets.flat();
+  return ranks;
+}
+
+function rankTolerantMatches(items: Searchable[], queryWord: string): Ranks {
+  const { words, postingsByWord } = getSearchIndex(items);
+  const ranks = rankExactMatches(items, queryWord);
+  if (!allowsTypo(queryWord)) return ranks;
+  for (const word of words.filter((candidate) => matchPrefixWithTypo(candidate, queryWord))) {
+    addPostings(ranks, postingsByWord.get(word), INSIDE_WORD_RANK);
+  }
+  // A missing space is a typo too: "livingroom".
+  for (const splitIndex of range(1, queryWord.length)) {
+    const firstWord = queryWord.slice(0, splitIndex);
+    const phrase = `${firstWord} ${queryWord.slice(splitIndex)}`;
+    const postings = postingsByWord
+      .get(firstWord)
+      ?.filter(({ itemIndex }) => items[itemIndex]?.searchText.includes(phrase));
+    addPostings(ranks, postings, FIELD_START_RANK);
+  }
+  return ranks;
+}
+
+/** Returns the items that are in both, with the sum of their ranks. */
+function intersectRanks(first: Ranks, second: Ranks): Ranks {
+  const ranks: Ranks = new Map();
+  first.forEach((rank, itemIndex) => {
+    const otherRank = second.get(itemIndex);
+    if (otherRank !== undefined) ranks.set(itemIndex, rank + otherRank);
+  });
+  return ranks;
 }
 
 /**
@@ -85,8 +73,17 @@ function findMatches<Item extends Searchable>(
  * order. Only if there is none, each word of four or more letters may have one typo.
  */
 export function searchItems<Item extends Searchable>(items: Item[], query: string): Item[] {
-  const words = splitQuery(query);
-  if (words.length === 0) return items;
-  const exactMatches = findMatches(items, words, createExactFinder);
-  return exactMatches.length > 0 ? exactMatches : findMatches(items, words, createTolerantFinder);
+  const queryWords = splitQuery(query);
+  if (queryWords.length === 0) return items;
+  let ranks = queryWords.map((word) => rankExactMatches(items, word)).reduce(intersectRanks);
+  if (ranks.size === 0) {
+    ranks = queryWords.map((word) => rankTolerantMatches(items, word)).reduce(intersectRanks);
+  }
+  // One number holds both sort keys, because a typed array sorts without calling a comparator.
+  const sortKeys: number[] = [];
+  ranks.forEach((rank, itemIndex) => sortKeys.push(rank * items.length + itemIndex));
+  return Array.from(
+    Uint32Array.from(sortKeys).sort(),
+    (sortKey) => items[sortKey % items.length] as Item,
+  );
 }

@@ -1,13 +1,20 @@
-import { createTypoMatcher, type TextRange } from './createTypoMatcher';
+import { range } from 'es-toolkit';
+
 import { normalizeText, splitQuery } from './normalizeText';
+import { allowsTypo, matchPrefixWithTypo } from './typos';
 
 export type TextSegment = { text: string; isMatch: boolean };
 
-function findWord(normalizedText: string, word: string, searchText: string): TextRange | undefined {
-  if (!searchText.includes(word)) return createTypoMatcher(word)(normalizedText);
-  const spaceIndex = normalizedText.indexOf(` ${word}`);
-  const start = spaceIndex >= 0 ? spaceIndex + 1 : normalizedText.indexOf(word);
-  return start >= 0 ? { start, end: start + word.length } : undefined;
+/** Returns the half-open range of word in text, in which every word follows a space. */
+function findWord(text: string, word: string, searchText: string) {
+  const wordStarts = range(1, text.length).filter((index) => text[index - 1] === ' ');
+  if (searchText.includes(word) || !allowsTypo(word)) {
+    const start = wordStarts.find((index) => text.startsWith(word, index)) ?? text.indexOf(word);
+    return start >= 0 ? { start, end: start + word.length } : undefined;
+  }
+  return wordStarts
+    .map((start) => ({ start, end: start + matchPrefixWithTypo(text.slice(start), word) }))
+    .find(({ start, end }) => end > start);
 }
 
 /**

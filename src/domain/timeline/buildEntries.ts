@@ -3,12 +3,11 @@ import type { Occurrence, TimelineEntry } from './types';
 import type { Action, Automation } from '../home/automationTypes';
 import { getHomeIndex, type HomeIndex } from '../home/getHomeIndex';
 import type { HomeSnapshot } from '../home/types';
+import { compareNames } from '../search/sortByName';
 import { SECOND_MS } from '../time/durations';
 
 /** The fields that an entry has in common with those of the automation's other occurrences. */
 type EntryTemplate = Pick<TimelineEntry, 'kind' | 'endpointId' | 'actions'>;
-
-const nameCollator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
 
 function buildStartTemplates({ actions, unreadableActions }: Automation): EntryTemplate[] {
   const actionsByEndpointId = new Map<string, Action[]>();
@@ -66,7 +65,7 @@ function compareEndpoints(first: TimelineEntry, second: TimelineEntry, { endpoin
   if (first.endpointId === undefined || second.endpointId === undefined) {
     return Number(first.endpointId === undefined) - Number(second.endpointId === undefined);
   }
-  return nameCollator.compare(
+  return compareNames(
     endpoints.get(first.endpointId)?.name ?? '',
     endpoints.get(second.endpointId)?.name ?? '',
   );
