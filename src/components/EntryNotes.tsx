@@ -16,9 +16,9 @@ export function EntryNotes({ entry }: { entry: TimelineEntry }) {
   return (
     <>
       {entry.isConditional && (
-        <View className="flex-row items-start gap-1.5 pb-0.5">
+        <View className="flex-row flex-wrap items-start gap-x-1.5 gap-y-0.5 pb-0.5">
           <Chip tone="warning" label={t('timeline.mayNotRun')} />
-          <Text size="detail" color="muted" className="flex-1">
+          <Text size="detail" color="muted" className="shrink grow basis-[170px]">
             {formatEntryUncertainty(entry, snapshot, options)}
           </Text>
         </View>

@@ -1,12 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import { t } from '@/translations';
+
 import { HomePicker } from './HomePicker';
 import { Column } from './ui/Column';
+import { IconButton } from './ui/IconButton';
 import { Text } from './ui/Text';
 
 /** `children` are the tab's own header buttons. */
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>) {
+  const navigation = useNavigation();
   return (
     <Column className="flex-row items-center gap-2 pb-2">
       <View className="flex-1">
@@ -22,6 +27,11 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
         </Text>
       </View>
       {children}
+      <IconButton
+        icon="cog-outline"
+        accessibilityLabel={t('common.settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />{' '}
     </Column>
   );
 }

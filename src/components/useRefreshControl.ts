@@ -1,17 +1,9 @@
-import { useState } from 'react';
-
 import { useAppState } from '@/state/hooks';
+
+import { usePendingTask } from './usePendingTask';
 
 /** Returns the props that give a list pull to refresh. */
 export function useRefreshControl() {
-  const { refreshHome } = useAppState();
-  const [refreshing, setRefreshing] = useState(false);
-
-  async function onRefresh() {
-    setRefreshing(true);
-    await refreshHome();
-    setRefreshing(false);
-  }
-
+  const [refreshing, onRefresh] = usePendingTask(useAppState().refreshHome);
   return { refreshing, onRefresh };
 }

@@ -23,7 +23,7 @@ export function FilterChip({ label, count, isSelected, onPress, onLayout }: Prop
     >
       <View
         className={cx(
-          'min-h-9 flex-row items-center gap-1.5 rounded-full px-3.5',
+          'min-h-9 min-w-14 flex-row items-center justify-center gap-1 rounded-full px-3',
           isSelected ? 'bg-ink' : 'bg-card',
         )}
       >

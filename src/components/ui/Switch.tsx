@@ -33,7 +33,7 @@ export function Switch({ accessibilityLabel, isOn, isDisabled = false, onChange 
         style={{ backgroundColor: palette[isOn ? 'switch' : 'track'], ...BACKGROUND_TRANSITION }}
       >
         <Animated.View
-          className="size-[27px] rounded-full bg-white shadow-[0_2px_4px_#00000033]"
+          className="size-[27px] rounded-full bg-white shadow-thumb"
           style={thumbStyle}
         />
       </Animated.View>

@@ -51,7 +51,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
             <Pressable
               role="alert"
               onPress={() => setToast(undefined)}
-              className="min-h-16 flex-row items-center gap-3 rounded-[24px] border border-glass-edge bg-raised p-3 shadow-[0_8px_28px_#00000033] active:opacity-80"
+              className="min-h-16 flex-row items-center gap-3 rounded-[24px] border border-glass-edge bg-raised p-3 shadow-floating active:opacity-80"
             >
               <IconWell icon={APPEARANCES[toast.kind].icon} tone={APPEARANCES[toast.kind].tone} />
               <View className="flex-1">

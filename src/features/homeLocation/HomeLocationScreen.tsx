@@ -7,6 +7,7 @@ import { ScrollColumn } from '@/components/ui/ScrollColumn';
 import { SearchField } from '@/components/ui/SearchField';
 import { useShowToast } from '@/components/ui/ToastProvider';
 import { loadCities } from '@/domain/location/cities';
+import { getSearchIndex } from '@/domain/search/searchIndex';
 import { formatTimeZone } from '@/formatting/formatTimeZone';
 import type { StackScreenProps } from '@/routes';
 import type { LocationSetting } from '@/state/createSettingsState';
@@ -26,7 +27,10 @@ export function HomeLocationScreen({ route, navigation }: StackScreenProps<'Home
   const deferredQuery = useDeferredValue(query.trim());
 
   // Indexing the cities now spares the first keystroke, without delaying the screen's transition.
-  useEffect(() => navigation.addListener('transitionEnd', () => loadCities()), [navigation]);
+  useEffect(
+    () => navigation.addListener('transitionEnd', () => getSearchIndex(loadCities())),
+    [navigation],
+  );
 
   function saveLocation(location: LocationSetting) {
     // A position fix can arrive after the user has left the screen or has chosen a city.

@@ -9,6 +9,7 @@ import { IconWell } from '@/components/ui/IconWell';
 import { Row, RowLine } from '@/components/ui/Row';
 import { SwipeAction } from '@/components/ui/SwipeAction';
 import { Text } from '@/components/ui/Text';
+import { useOpenDevice } from '@/components/useOpenDevice';
 import { useRunEntries } from '@/components/useRunEntries';
 import { findEndpoint, getRoomName } from '@/domain/home/getHomeIndex';
 import type { TimelineEntry } from '@/domain/timeline/types';
@@ -23,6 +24,7 @@ export function EntryRow({ entry, showsSource }: Props) {
   const snapshot = useSnapshot();
   const options = useFormatOptions();
   const runEntries = useRunEntries();
+  const openDevice = useOpenDevice();
   const endpoint = findEndpoint(snapshot, entry.endpointId);
   const target = formatTarget(entry, options);
 
@@ -55,6 +57,7 @@ export function EntryRow({ entry, showsSource }: Props) {
     <Row
       leading={<EndpointIcon endpoint={endpoint} />}
       trailing={canRun && <RunNowButton entry={entry} />}
+      onPress={() => openDevice(endpoint)}
     >
       <RowLine>
         <Text weight="medium" numberOfLines={2} className="shrink">

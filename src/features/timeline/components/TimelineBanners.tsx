@@ -1,9 +1,6 @@
-import { View } from 'react-native';
-
 import { HubBanner } from '@/components/HubBanner';
 import { Banner } from '@/components/ui/Banner';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Notice } from '@/components/ui/Notice';
 import { getUtcOffsetMinutes } from '@/domain/time/localTime';
 import { hasCoordinates } from '@/domain/time/solar';
 import { dependsOnSun } from '@/domain/timeline/dependsOnSun';
@@ -42,17 +39,11 @@ function TimeZoneNotice() {
   const differenceMinutes =
     getUtcOffsetMinutes(nowMs, timeZone) - getUtcOffsetMinutes(nowMs, phoneTimeZone);
   if (differenceMinutes === 0) return null;
-  return (
-    <View className="flex-row items-center gap-2 rounded-card bg-glass px-3.5 py-2.5">
-      <Icon name="earth" size={18} color="info" />
-      <Text size="detail" weight="medium" className="flex-1">
-        {t(`timeline.timeZoneNotice.${differenceMinutes > 0 ? 'ahead' : 'behind'}`, {
-          timeZone: formatTimeZone(timeZone),
-          duration: formatDuration(Math.abs(differenceMinutes)),
-        })}
-      </Text>
-    </View>
-  );
+  const text = t(`timeline.timeZoneNotice.${differenceMinutes > 0 ? 'ahead' : 'behind'}`, {
+    timeZone: formatTimeZone(timeZone),
+    duration: formatDuration(Math.abs(differenceMinutes)),
+  });
+  return <Notice icon="earth" text={text} />;
 }
 
 export function TimelineBanners() {

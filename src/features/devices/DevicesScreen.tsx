@@ -1,0 +1,36 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useDeferredValue, useState } from 'react';
+
+import { TabHeader } from '@/components/TabHeader';
+import { Column } from '@/components/ui/Column';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import type { TabParamList } from '@/routes';
+import { t } from '@/translations';
+
+import { DeviceList } from './components/DeviceList';
+
+export function DevicesScreen({ route }: BottomTabScreenProps<TabParamList, 'Devices'>) {
+  const [text, setText] = useState('');
+  const [filter, setFilter] = useState(route.params?.filter ?? 'all');
+  // The field shows each keystroke at once, and the results follow in an interruptible render.
+  const query = useDeferredValue(text.trim());
+
+  // Each link to a filter arrives as a new params object, and starts with an empty query.
+  const [appliedParams, setAppliedParams] = useState(route.params);
+  if (route.params && route.params !== appliedParams) {
+    setAppliedParams(route.params);
+    setFilter(route.params.filter);
+    setText('');
+  }
+
+  return (
+    <Screen>
+      <TabHeader title={t('common.tab.Devices')} />
+      <Column className="pt-1">
+        <SearchField value={text} onChangeText={setText} placeholder={t('devices.search')} />
+      </Column>
+      <DeviceList query={query} filter={filter} onSelectFilter={setFilter} />
+    </Screen>
+  );
+}

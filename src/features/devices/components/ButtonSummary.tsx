@@ -1,0 +1,28 @@
+import { uniq } from 'es-toolkit';
+import { memo } from 'react';
+
+import { Chip } from '@/components/ui/Chip';
+import { findConflicts } from '@/domain/buttons/findConflicts';
+import { findPressAutomations, getSupportedPresses } from '@/domain/buttons/findPressAutomations';
+import type { Endpoint } from '@/domain/home/types';
+import { useSnapshot } from '@/state/hooks';
+import { t } from '@/translations';
+
+export const ButtonSummary = memo(function ButtonSummary({ buttons }: { buttons: Endpoint[] }) {
+  const snapshot = useSnapshot();
+  const automations = uniq(
+    buttons.flatMap((button) =>
+      getSupportedPresses(button).flatMap((press) =>
+        findPressAutomations(snapshot, button.id, press),
+      ),
+    ),
+  );
+  const hasConflict = buttons
+    .flatMap((button) => findConflicts(snapshot, button))
+    .some(({ isConditional }) => !isConditional);
+  return hasConflict ? (
+    <Chip tone="warning" label={t('devices.conflict')} />
+  ) : (
+    <Chip label={t('devices.automationCount', { count: automations.length })} />
+  );
+});

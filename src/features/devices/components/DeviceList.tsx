@@ -1,0 +1,76 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useLayoutEffect, useRef } from 'react';
+
+import { Column } from '@/components/ui/Column';
+import { useTabBarPadding } from '@/components/ui/layout';
+import { useRefreshControl } from '@/components/useRefreshControl';
+import type { DeviceFilter } from '@/domain/devices/deviceFilters';
+import { useSnapshot } from '@/state/hooks';
+
+import type { DeviceListRow } from '../buildDeviceRows';
+import { useDeviceResults } from '../useDeviceResults';
+import { useDeviceRows } from '../useDeviceRows';
+import { AttentionBanner } from './AttentionBanner';
+import { CheckAgainButton } from './CheckAgainButton';
+import { DeviceListRowView } from './DeviceListRowView';
+import { EmptyResults } from './EmptyResults';
+import { FilterBar } from './FilterBar';
+
+type Props = { query: string; filter: DeviceFilter; onSelectFilter(filter: DeviceFilter): void };
+
+export const DeviceList = memo(function DeviceList({ query, filter, onSelectFilter }: Props) {
+  const homeId = useSnapshot().home.id;
+  const results = useDeviceResults(query);
+  const { rows, setStripExpanded } = useDeviceRows(results, query, filter);
+  const refreshControl = useRefreshControl();
+  const paddingBottom = useTabBarPadding();
+  const listRef = useRef<FlashListRef<DeviceListRow>>(null);
+  useScrollToTop(listRef);
+  useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [query, filter, homeId]);
+
+  const renderItem = useCallback<ListRenderItem<DeviceListRow>>(
+    ({ item }) => <DeviceListRowView row={item} query={query} onSetExpanded={setStripExpanded} />,
+    [query, setStripExpanded],
+  );
+  const problemCount = results.problems.length;
+
+  return (
+    <>
+      <FilterBar results={results} selectedFilter={filter} onSelect={onSelectFilter} />
+      <FlashList
+        ref={listRef}
+        testID="device-list"
+        data={rows}
+        renderItem={renderItem}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        maintainVisibleContentPosition={{ disabled: true }}
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom }}
+        ListHeaderComponent={
+          <Column>
+            {filter === 'all' && query === '' && problemCount > 0 && (
+              <AttentionBanner
+                problemCount={problemCount}
+                onPress={() => onSelectFilter('problems')}
+              />
+            )}
+            {rows.length === 0 && (
+              <EmptyResults
+                results={results}
+                query={query}
+                filter={filter}
+                onSelectFilter={onSelectFilter}
+              />
+            )}
+          </Column>
+        }
+        ListFooterComponent={filter === 'problems' && query === '' ? CheckAgainButton : null}
+        {...refreshControl}
+      />
+    </>
+  );
+});

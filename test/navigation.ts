@@ -1,0 +1,14 @@
+import { pressButton, pressControl, renderApp } from './renderApp';
+
+export async function renderTab(tabName, options) {
+  const standIns = await renderApp(options);
+  await pressControl('tab', tabName);
+  return standIns;
+}
+
+/** Renders the app and opens Device detail for accessory, from the Devices tab. */
+export async function renderDeviceDetail(accessory, options) {
+  const standIns = await renderTab('Devices', { accessories: [accessory], ...options });
+  await pressButton(new RegExp(accessory.name));
+  return standIns;
+}
