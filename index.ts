@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createApp } from '@/createApp';
 import { createHomeKitGateway } from '@/services/homeKit/createHomeKitGateway';
 import { phoneSystemService } from '@/services/system/phoneSystemService';
+import { phoneWidgetService } from '@/services/widgets/phoneWidgetService';
 
 import { homeKitModule } from './modules/home-kit';
 
@@ -13,6 +14,7 @@ registerRootComponent(
     homeGateway: createHomeKitGateway(homeKitModule),
     storage: createMMKV(),
     system: phoneSystemService,
+    widgets: phoneWidgetService,
     SafeAreaProvider,
   }),
 );

@@ -9,6 +9,7 @@ import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-
 
 import { createStandIns, type StandIns } from './createStandIns';
 import { parseDevOptions } from './devOptions';
+import { createFakeWidgets } from './fakeWidgets';
 import { LONDON } from './fixtures/homes';
 
 declare global {
@@ -54,6 +55,7 @@ export function createDevApp(parameters: URLSearchParams) {
     homeGateway: standIns.home.gateway,
     storage,
     system: standIns.system.service,
+    widgets: createFakeWidgets().service,
     SafeAreaProvider: parameters.has('insets') ? IPhoneSafeAreaProvider : SafeAreaProvider,
   });
 

@@ -5,12 +5,18 @@ import { asyncNoop, delay, noop } from 'es-toolkit';
 
 const POSITION_LATENCY_MS = 600;
 
-type Behavior = { locale: LocaleSettings; clockOffsetMs: number; position: Coordinates | 'denied' };
+type Behavior = {
+  locale: LocaleSettings;
+  clockOffsetMs: number;
+  position: Coordinates | 'denied';
+  launchUrl?: string;
+};
 
 export type FakeSystem = ReturnType<typeof createFakeSystem>;
 
 export function createFakeSystem() {
   const foregroundEvents = createEmitter();
+  const linkEvents = createEmitter<string>();
   const behavior: Behavior = {
     locale: { timeZone: 'Europe/London', uses24HourClock: true, temperatureUnit: 'celsius' },
     clockOffsetMs: 0,
@@ -21,11 +27,20 @@ export function createFakeSystem() {
     getNowMs: () => Date.now() + behavior.clockOffsetMs,
     getLocaleSettings: () => behavior.locale,
     subscribeToForeground: foregroundEvents.addListener,
+    subscribeToLinks(listener) {
+      if (behavior.launchUrl) listener(behavior.launchUrl);
+      return linkEvents.addListener(listener);
+    },
     requestCoordinates: () => delay(POSITION_LATENCY_MS).then(() => behavior.position),
     playHaptic: noop,
     openSettings: asyncNoop,
     openHomeApp: asyncNoop,
   };
 
-  return { service, behavior, enterForeground: () => foregroundEvents.emitEvent() };
+  return {
+    service,
+    behavior,
+    openLink: linkEvents.emitEvent,
+    enterForeground: () => foregroundEvents.emitEvent(),
+  };
 }

@@ -13,6 +13,10 @@
   --radius-sheet: 28px;
   --container-column: 680px;
 
+  --shadow-thumb: 0 2px 4px #00000033;
+  --shadow-floating: 0 6px 24px #0000002b;
+  --shadow-glow: 0 0 32px 2px #facc1552;
+
   --color-accent: #a3e635;
   --color-accent-ink: #1b1b1b;
   --color-switch: #84cc16;

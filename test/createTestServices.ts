@@ -5,6 +5,7 @@ import { createSettingsState } from '@/state/createSettingsState';
 import { createMemoryStorage } from '../dev/createMemoryStorage';
 import { createFakeHome } from '../dev/fakeHome';
 import { createFakeSystem } from '../dev/fakeSystem';
+import { createFakeWidgets } from '../dev/fakeWidgets';
 import { createHome, LONDON } from '../dev/fixtures/homes';
 
 /**
@@ -17,11 +18,14 @@ export function createTestServices({
   location = { ...LONDON, label: 'London' },
   locale,
   isFirstLaunch = false,
+  launchUrl,
   configureHome,
   ...homeFields
 } = {}) {
   const fakeHome = createFakeHome(homes ?? [createHome(homeFields)]);
   const fakeSystem = createFakeSystem();
+  const fakeWidgets = createFakeWidgets();
+  fakeSystem.behavior.launchUrl = launchUrl;
   Object.assign(fakeSystem.behavior.locale, locale);
   configureHome?.(fakeHome);
 
@@ -35,8 +39,9 @@ export function createTestServices({
     homeGateway: fakeHome.gateway,
     storage,
     system: fakeSystem.service,
+    widgets: fakeWidgets.service,
     SafeAreaProvider,
   };
   const writeValue = jest.spyOn(fakeHome.homeKit, 'writeValue');
-  return { services, fakeHome, fakeSystem, storage, writeValue };
+  return { services, fakeHome, fakeSystem, fakeWidgets, storage, writeValue };
 }

@@ -1,21 +1,31 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
 import { usePalette } from '@/components/ui/palette';
 import { UnlockDialog } from '@/components/UnlockDialog';
+import { DeviceDetailScreen } from '@/features/deviceDetail/DeviceDetailScreen';
 import { HomeLocationScreen } from '@/features/homeLocation/HomeLocationScreen';
 import { PermissionGate } from '@/features/permission/PermissionGate';
+import { SettingsScreen } from '@/features/settings/SettingsScreen';
+import { WidgetHomeScreen } from '@/features/settings/WidgetHomeScreen';
 import type { StackParamList } from '@/routes';
 import { SnapshotContext, useHomeState } from '@/state/hooks';
 
 import { TabNavigator } from './TabNavigator';
+import { useTimelineLinks } from './useTimelineLinks';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
 export function RootNavigator() {
   const snapshot = useHomeState((state) => state.snapshot);
+  const navigationRef = useNavigationContainerRef<StackParamList>();
+  useTimelineLinks(navigationRef);
   const { background } = usePalette();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
@@ -25,10 +35,13 @@ export function RootNavigator() {
   if (!snapshot) return <PermissionGate />;
   return (
     <SnapshotContext value={snapshot}>
-      <NavigationContainer theme={theme}>
+      <NavigationContainer ref={navigationRef} theme={theme}>
         <BottomSheetModalProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="WidgetHome" component={WidgetHomeScreen} />
             <Stack.Screen name="HomeLocation" component={HomeLocationScreen} />
           </Stack.Navigator>
         </BottomSheetModalProvider>

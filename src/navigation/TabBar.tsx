@@ -16,6 +16,8 @@ const BAR_PADDING = 4;
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Timeline: 'timeline-clock-outline',
+  Devices: 'lightbulb-group-outline',
+  Automations: 'lightning-bolt-outline',
 };
 
 function TabBarBackground() {
@@ -43,7 +45,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
     <View pointerEvents="box-none" className="absolute inset-x-0 items-center" style={{ bottom }}>
       <View
         role="tablist"
-        className="flex-row rounded-full shadow-[0_6px_24px_#00000024]"
+        className="flex-row rounded-full shadow-floating"
         style={{ height: TAB_BAR_HEIGHT, padding: BAR_PADDING }}
       >
         <TabBarBackground />

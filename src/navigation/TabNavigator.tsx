@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { AutomationsScreen } from '@/features/automations/AutomationsScreen';
+import { DevicesScreen } from '@/features/devices/DevicesScreen';
 import { TimelineScreen } from '@/features/timeline/TimelineScreen';
 import type { TabParamList } from '@/routes';
 
@@ -11,6 +13,8 @@ export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Timeline" component={TimelineScreen} />
+      <Tab.Screen name="Devices" component={DevicesScreen} />
+      <Tab.Screen name="Automations" component={AutomationsScreen} />
     </Tab.Navigator>
   );
 }

@@ -3,11 +3,13 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { HomeGateway } from './homeKit/HomeGateway';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 import type { SystemService } from './system/SystemService';
+import type { WidgetService } from './widgets/WidgetService';
 
 /** Everything that touches the device. An entry point passes it to `createApp`. */
 export type Services = {
   homeGateway: HomeGateway;
   storage: KeyValueStorage;
   system: SystemService;
+  widgets: WidgetService;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
 };

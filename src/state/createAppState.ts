@@ -2,11 +2,13 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '@/services/Services';
 
+import { createAutomationState } from './createAutomationState';
 import { createCommandState } from './createCommandState';
 import { createHomeState } from './createHomeState';
 import { createLiveState } from './createLiveState';
 import { createSettingsState } from './createSettingsState';
 import { createTimelineState } from './createTimelineState';
+import { createWidgetState } from './createWidgetState';
 
 export type AppState = ReturnType<typeof createAppState>;
 
@@ -19,6 +21,8 @@ export function createAppState(services: Services) {
   const timeline = createTimelineState(services, home);
   const live = createLiveState(services, home, timeline);
   const commands = createCommandState(services, home, live);
+  const automations = createAutomationState(services, home);
+  const widget = createWidgetState(services, { home, settings, locale });
 
   async function refreshHome() {
     await home.loadHome();
@@ -35,5 +39,16 @@ export function createAppState(services: Services) {
 
   void home.loadHome();
 
-  return { system, locale, settings, home, timeline, live, commands, refreshHome };
+  return {
+    system,
+    locale,
+    settings,
+    home,
+    timeline,
+    live,
+    commands,
+    automations,
+    widget,
+    refreshHome,
+  };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
+import { AUTOMATION_SORTS } from '@/domain/automations/sortAutomations';
 import { isValidTimeZone } from '@/domain/time/localTime';
 import { createStoredValue } from '@/services/storage/createStoredValue';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
@@ -18,7 +19,7 @@ const settingsSchema = z.object({
   hasRequestedAccess: z.boolean().default(false),
   selectedHomeId: z.string().optional(),
   widgetHomeId: z.string().optional(),
-  automationSort: z.enum(['nextRun', 'name', 'modified']).default('nextRun'),
+  automationSort: z.enum(AUTOMATION_SORTS).default('nextRun'),
   locationsByHomeId: z.record(z.string(), locationSchema).default({}),
   dismissedLocationHomeIds: z.array(z.string()).default([]),
 });

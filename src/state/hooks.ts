@@ -52,6 +52,10 @@ export function useCommandState<Result>(selector: Selector<AppState['commands'],
   return useStore(useAppState().commands.store, selector);
 }
 
+export function useAutomationState<Result>(selector: Selector<AppState['automations'], Result>) {
+  return useStore(useAppState().automations.store, selector);
+}
+
 export function useNowMs(): number {
   return useTimeline((timeline) => timeline.nowMs);
 }

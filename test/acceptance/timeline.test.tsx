@@ -10,7 +10,7 @@ import {
   switchOff,
   switchOn,
 } from '../../dev/fixtures/triggers';
-import { advanceTime, pressButton, renderApp } from '../renderApp';
+import { advanceTime, pressButton, pressControl, renderApp } from '../renderApp';
 
 const lamp = createLight('Lamp', { power: true });
 const bedtime = createTimeTrigger('Bedtime', '22:30', switchOff(lamp), {
@@ -52,12 +52,14 @@ test('Sunset with offset', async () => {
 
 test('Entry expiry', async () => {
   const trigger = createTimerTrigger('Soon', Date.parse('2027-01-08T20:01Z'), switchOff(lamp));
-  await renderApp({ accessories: [lamp], triggers: [trigger] });
+  const { fakeWidgets } = await renderApp({ accessories: [lamp], triggers: [trigger] });
   expect(screen.getByText('20:01')).toBeVisible();
+  expect(fakeWidgets.getVisibleProps(Date.now()).rows).toMatchObject([{ time: '20:01' }]);
 
   await advanceTime(120_000);
 
   expect(screen.queryByText('20:01')).toBeNull();
+  expect(fakeWidgets.getVisibleProps(Date.now()).rows).toBeUndefined();
 });
 
 test('Run now', async () => {
@@ -69,4 +71,14 @@ test('Run now', async () => {
   expect(fakeHome.getValue(lamp, 'power')).toBe(false);
   expect(screen.getByText('off now')).toBeVisible();
   expect(screen.getByText('22:30')).toBeVisible();
+});
+
+test('Automation toggle', async () => {
+  await renderApp({ accessories: [lamp], triggers: [bedtime] });
+  await pressControl('tab', 'Automations');
+
+  await pressControl('switch', 'Bedtime');
+
+  await pressControl('tab', 'Timeline');
+  expect(screen.getByText('Nothing scheduled in the next 48 hours')).toBeVisible();
 });

@@ -12,6 +12,8 @@ export type SystemService = {
   getLocaleSettings(): LocaleSettings;
   /** Calls listener when the app returns from the background. */
   subscribeToForeground(listener: () => void): void;
+  /** Calls listener with the URL that launched the app, and with each later one, until unsubscribed. */
+  subscribeToLinks(listener: (url: string) => void): () => void;
   /** Asks for permission if necessary, then takes one position fix. */
   requestCoordinates(): Promise<Coordinates | 'denied'>;
   playHaptic(kind: HapticKind): void;

@@ -36,6 +36,13 @@ export const phoneSystemService: SystemService = {
     });
   },
 
+  subscribeToLinks(listener) {
+    const launchUrl = Linking.getLinkingURL();
+    if (launchUrl) listener(launchUrl);
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+
   async requestCoordinates() {
     const { granted } = await Location.requestForegroundPermissionsAsync();
     if (!granted) return 'denied';
