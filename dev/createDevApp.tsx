@@ -1,9 +1,11 @@
 import { createApp } from '@/createApp';
+import { createICloudPlanStore } from '@/services/iCloud/createICloudPlanStore';
+import { createPlanImageService } from '@/services/planImages/createPlanImageService';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import { createSettingsState } from '@/state/createSettingsState';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { useFonts } from 'expo-font';
-import type { PropsWithChildren } from 'react';
+import { loadAsync } from 'expo-font';
+import { type PropsWithChildren, use } from 'react';
 import { createMMKV } from 'react-native-mmkv';
 import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -51,16 +53,22 @@ export function createDevApp(parameters: URLSearchParams) {
   const storage = createMMKV({ id: 'lampcast-dev' });
   seedSettings(storage, parameters.has('skipGate'));
 
-  const App = createApp({
-    homeGateway: standIns.home.gateway,
-    storage,
-    system: standIns.system.service,
-    widgets: createFakeWidgets().service,
-    SafeAreaProvider: parameters.has('insets') ? IPhoneSafeAreaProvider : SafeAreaProvider,
-  });
+  async function loadApp() {
+    await Promise.all([loadAsync(FONTS), standIns.images.loadStoredImages()]);
+    const App = createApp({
+      homeGateway: standIns.home.gateway,
+      planStore: createICloudPlanStore(standIns.iCloud.iCloudModule),
+      planImages: createPlanImageService(standIns.images.device),
+      storage,
+      system: standIns.system.service,
+      widgets: createFakeWidgets().service,
+      SafeAreaProvider: parameters.has('insets') ? IPhoneSafeAreaProvider : SafeAreaProvider,
+    });
+    return <App />;
+  }
 
+  const pendingApp = loadApp();
   return function DevApp() {
-    const [areFontsLoaded] = useFonts(FONTS);
-    return areFontsLoaded ? <App /> : null;
+    return use(pendingApp);
   };
 }

@@ -1,9 +1,14 @@
 import type { HomeKitHome } from '@/services/homeKit/homeKitTypes';
+import { asyncNoop } from 'es-toolkit';
+import { Platform } from 'react-native';
 
 import { LOCK_STATE_JAMMED } from './createFakeAccessories';
 import type { DevOptions } from './devOptions';
 import { createFakeHome } from './fakeHome';
 import { createFakeSystem } from './fakeSystem';
+import { createBrowserImageDevice } from './plans/browserImageDevice';
+import { createFakeICloud } from './plans/fakeICloud';
+import { createFakeImageDevice } from './plans/fakeImageDevice';
 import { cottageHome } from './sampleHomes/cottageHome';
 import { edgeCaseHome } from './sampleHomes/edgeCaseHome';
 import { familyAccessories } from './sampleHomes/familyAccessories';
@@ -31,6 +36,11 @@ function createHomes({ home, size, seed }: DevOptions, nowMs: number): HomeKitHo
 export function createStandIns(initialOptions: DevOptions) {
   const home = createFakeHome([]);
   const system = createFakeSystem();
+  const images =
+    Platform.OS === 'web'
+      ? createBrowserImageDevice()
+      : { ...createFakeImageDevice(), loadStoredImages: asyncNoop };
+  const iCloud = createFakeICloud().addDevice(images.files);
   const { position } = system.behavior;
 
   function applySystemOptions(options: DevOptions) {
@@ -68,9 +78,11 @@ export function createStandIns(initialOptions: DevOptions) {
   function applyOptions(options: DevOptions) {
     applySystemOptions(options);
     applyHomeOptions(options);
+    iCloud.setOnline(!options.offline);
+    iCloud.setAccount(options.account === 'signedOut' ? undefined : options.account);
     system.enterForeground();
   }
 
   applyOptions(initialOptions);
-  return { home, system, applyOptions };
+  return { home, system, images, iCloud, applyOptions };
 }

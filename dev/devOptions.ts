@@ -20,6 +20,8 @@ export const devOptionsSchema = z.object({
   clock: z.enum(['24', '12']).default('24'),
   unit: z.enum(['celsius', 'fahrenheit']).default('celsius'),
   locationDenied: flagSchema,
+  offline: flagSchema,
+  account: z.enum(['first', 'second', 'signedOut']).default('first'),
 });
 
 export type DevOptions = z.infer<typeof devOptionsSchema>;

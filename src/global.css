@@ -13,6 +13,7 @@
   --radius-sheet: 28px;
   --container-column: 680px;
 
+  --shadow-marker-glow: 0 0 22px 14px #facc1566;
   --shadow-thumb: 0 2px 4px #00000033;
   --shadow-floating: 0 6px 24px #0000002b;
   --shadow-glow: 0 0 32px 2px #facc1552;

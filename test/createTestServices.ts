@@ -2,6 +2,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createSettingsState } from '@/state/createSettingsState';
 
+import { createFakePlanStore } from './fakePlanStore';
 import { createMemoryStorage } from '../dev/createMemoryStorage';
 import { createFakeHome } from '../dev/fakeHome';
 import { createFakeSystem } from '../dev/fakeSystem';
@@ -19,11 +20,13 @@ export function createTestServices({
   locale,
   isFirstLaunch = false,
   launchUrl,
+  iCloud,
   configureHome,
   ...homeFields
 } = {}) {
   const fakeHome = createFakeHome(homes ?? [createHome(homeFields)]);
   const fakeSystem = createFakeSystem();
+  const { planStore, planImages, ...planStandIns } = createFakePlanStore(iCloud);
   const fakeWidgets = createFakeWidgets();
   fakeSystem.behavior.launchUrl = launchUrl;
   Object.assign(fakeSystem.behavior.locale, locale);
@@ -37,11 +40,13 @@ export function createTestServices({
 
   const services = {
     homeGateway: fakeHome.gateway,
+    planStore,
+    planImages,
     storage,
     system: fakeSystem.service,
     widgets: fakeWidgets.service,
     SafeAreaProvider,
   };
   const writeValue = jest.spyOn(fakeHome.homeKit, 'writeValue');
-  return { services, fakeHome, fakeSystem, fakeWidgets, storage, writeValue };
+  return { services, fakeHome, fakeSystem, fakeWidgets, storage, writeValue, ...planStandIns };
 }

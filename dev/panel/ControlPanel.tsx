@@ -26,6 +26,7 @@ const SECTIONS: Record<string, Partial<Record<OptionName, string>>> = {
     unit: 'Temperature unit',
     locationDenied: 'Location access denied',
   },
+  iCloud: { offline: 'Offline', account: 'Account' },
 };
 
 type Props = { options: DevOptions; onChange(name: OptionName, value: string): void };

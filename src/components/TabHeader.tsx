@@ -31,7 +31,7 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
         icon="cog-outline"
         accessibilityLabel={t('common.settings')}
         onPress={() => navigation.navigate('Settings')}
-      />{' '}
+      />
     </Column>
   );
 }

@@ -12,6 +12,10 @@ import { UnlockDialog } from '@/components/UnlockDialog';
 import { DeviceDetailScreen } from '@/features/deviceDetail/DeviceDetailScreen';
 import { HomeLocationScreen } from '@/features/homeLocation/HomeLocationScreen';
 import { PermissionGate } from '@/features/permission/PermissionGate';
+import { NewPlanScreen } from '@/features/plans/NewPlanScreen';
+import { PlanScreen } from '@/features/plans/PlanScreen';
+import { RelinkMarkerScreen } from '@/features/plans/RelinkMarkerScreen';
+import { RenamePlanScreen } from '@/features/plans/RenamePlanScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { WidgetHomeScreen } from '@/features/settings/WidgetHomeScreen';
 import type { StackParamList } from '@/routes';
@@ -40,6 +44,10 @@ export function RootNavigator() {
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
+            <Stack.Screen name="NewPlan" component={NewPlanScreen} />
+            <Stack.Screen name="RenamePlan" component={RenamePlanScreen} />
+            <Stack.Screen name="Plan" component={PlanScreen} />
+            <Stack.Screen name="RelinkMarker" component={RelinkMarkerScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="WidgetHome" component={WidgetHomeScreen} />
             <Stack.Screen name="HomeLocation" component={HomeLocationScreen} />

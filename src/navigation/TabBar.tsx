@@ -18,6 +18,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Timeline: 'timeline-clock-outline',
   Devices: 'lightbulb-group-outline',
   Automations: 'lightning-bolt-outline',
+  Plans: 'floor-plan',
 };
 
 function TabBarBackground() {

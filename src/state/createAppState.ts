@@ -9,6 +9,7 @@ import { createLiveState } from './createLiveState';
 import { createSettingsState } from './createSettingsState';
 import { createTimelineState } from './createTimelineState';
 import { createWidgetState } from './createWidgetState';
+import { createPlanState } from './plans/createPlanState';
 
 export type AppState = ReturnType<typeof createAppState>;
 
@@ -23,6 +24,7 @@ export function createAppState(services: Services) {
   const commands = createCommandState(services, home, live);
   const automations = createAutomationState(services, home);
   const widget = createWidgetState(services, { home, settings, locale });
+  const plans = createPlanState(services, { home, live });
 
   async function refreshHome() {
     await home.loadHome();
@@ -49,6 +51,7 @@ export function createAppState(services: Services) {
     commands,
     automations,
     widget,
+    plans,
     refreshHome,
   };
 }

@@ -56,6 +56,10 @@ export function useAutomationState<Result>(selector: Selector<AppState['automati
   return useStore(useAppState().automations.store, selector);
 }
 
+export function usePlanState<Result>(selector: Selector<AppState['plans'], Result>) {
+  return useStore(useAppState().plans.store, selector);
+}
+
 export function useNowMs(): number {
   return useTimeline((timeline) => timeline.nowMs);
 }

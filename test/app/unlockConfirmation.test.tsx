@@ -15,6 +15,7 @@ import {
   switchOn,
 } from '../../dev/fixtures/triggers';
 import { swipeRow } from '../gestures';
+import { addPlanWithMarkers } from '../plans/planSteps';
 import { pressButton, pressControl, renderApp } from '../renderApp';
 
 const lamp = createLight('Lamp');
@@ -41,6 +42,12 @@ async function pressInDevices(...buttonNames) {
   for (const name of buttonNames) await pressButton(name);
 }
 
+async function unlockFromMarker() {
+  await addPlanWithMarkers(['Front door']);
+  await pressButton(/^Front door, locked/);
+  await pressButton('Unlock Front door');
+}
+
 test.each([
   ['Run now', () => pressButton('Run now: Front door, Unlock')],
   ['a swipe', () => swipeRow('Front door')],
@@ -48,6 +55,7 @@ test.each([
   ['a scene', () => pressInDevices('Run scene: Arrive')],
   ['the lock control', () => pressInDevices(/Front door/, 'Unlock Front door')],
   ['Run now in Device detail', () => pressInDevices(/Front door/, /^Run now/)],
+  ['the marker sheet', unlockFromMarker],
   ['a simulated press', () => pressInDevices(/Remote/, /^Simulate single press/)],
 ])('cancelling an unlock by %s writes nothing', async (_, requestUnlock) => {
   const { fakeHome, writeValue } = await renderWithActions([

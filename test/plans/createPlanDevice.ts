@@ -10,7 +10,6 @@ import { createPlanState } from '@/state/plans/createPlanState';
 import { createLight } from '../../dev/fixtures/accessories';
 import { createHome } from '../../dev/fixtures/homes';
 import { createTestServices } from '../createTestServices';
-import { createFakePlanStore } from '../fakePlanStore';
 import { reidentifyHome } from './reidentifyHome';
 
 export const SAMPLE_HOUSE = { source: 'sampleHouse', width: 800, height: 900 };
@@ -42,15 +41,14 @@ export function createPlanDevice({
   let process = new AbortController();
 
   const device = {
-    ...createTestServices({ homes: reidentifyHomes(homes) }),
-    ...createFakePlanStore(iCloud),
+    ...createTestServices({ homes: reidentifyHomes(homes), iCloud }),
 
     restartApp() {
       process.abort();
       process = new AbortController();
       const iCloudModule = bindToProcess(device.iCloudDevice.iCloudModule, process.signal);
       const planStore = createICloudPlanStore(iCloudModule);
-      const services = { ...device.services, planStore, planImages: device.planImages };
+      const services = { ...device.services, planStore };
       device.home = createHomeState(services, createSettingsState(services.storage));
       device.live = createLiveState(
         services,

@@ -4,16 +4,18 @@ import { ScrollView } from 'react-native';
 import { Column } from './Column';
 import { useBottomPadding } from './layout';
 
-/** The scrolling body of a stack screen. It stays usable while the keyboard is open. */
+/** Content scrolls clear of the keyboard, a drag dismisses it, and it never swallows a tap. */
+export const KEYBOARD_SCROLL_PROPS = {
+  automaticallyAdjustKeyboardInsets: true,
+  keyboardDismissMode: 'on-drag',
+  keyboardShouldPersistTaps: 'handled',
+} as const;
+
+/** The scrolling body of a stack screen. */
 export function ScrollColumn({ children }: PropsWithChildren) {
   const paddingBottom = useBottomPadding();
   return (
-    <ScrollView
-      automaticallyAdjustKeyboardInsets
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom }}
-    >
+    <ScrollView {...KEYBOARD_SCROLL_PROPS} contentContainerStyle={{ paddingBottom }}>
       <Column className="gap-3 pt-1">{children}</Column>
     </ScrollView>
   );

@@ -1,9 +1,7 @@
 import { compact } from 'es-toolkit';
 
+import { MissingContentScreen } from '@/components/MissingContentScreen';
 import { StackHeader } from '@/components/StackHeader';
-import { Button } from '@/components/ui/Button';
-import { DuskIllustration } from '@/components/ui/DuskIllustration';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollColumn } from '@/components/ui/ScrollColumn';
 import { getCategory } from '@/domain/home/endpointKinds';
@@ -19,7 +17,7 @@ import { t } from '@/translations';
 
 import { DeviceContent } from './components/DeviceContent';
 
-export function DeviceDetailScreen({ route, navigation }: StackScreenProps<'DeviceDetail'>) {
+export function DeviceDetailScreen({ route }: StackScreenProps<'DeviceDetail'>) {
   const { accessoryId, endpointId } = route.params;
   const snapshot = useSnapshot();
   const accessory = getHomeIndex(snapshot).accessories.get(accessoryId);
@@ -28,22 +26,12 @@ export function DeviceDetailScreen({ route, navigation }: StackScreenProps<'Devi
 
   if (!accessory || (endpointId !== undefined && !endpoint)) {
     return (
-      <Screen>
-        <StackHeader title={t('deviceDetail.removed.header')} />
-        <ScrollColumn>
-          <EmptyState
-            illustration={<DuskIllustration scene="night" badgeIcon="link-variant-off" />}
-            title={t('deviceDetail.removed.title')}
-            message={t('deviceDetail.removed.message')}
-          >
-            <Button
-              label={t('deviceDetail.removed.back')}
-              size="small"
-              onPress={navigation.goBack}
-            />
-          </EmptyState>
-        </ScrollColumn>
-      </Screen>
+      <MissingContentScreen
+        header={t('deviceDetail.removed.header')}
+        icon="link-variant-off"
+        title={t('deviceDetail.removed.title')}
+        message={t('deviceDetail.removed.message')}
+      />
     );
   }
 

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 
+import { AccountChangeBanner } from '@/components/AccountChangeBanner';
 import { StackHeader } from '@/components/StackHeader';
 import { IconWell } from '@/components/ui/IconWell';
 import { Row, RowText } from '@/components/ui/Row';
@@ -14,6 +15,7 @@ import { useHomeState, useSettings } from '@/state/hooks';
 import { t } from '@/translations';
 
 import { PrivacyCard } from './components/PrivacyCard';
+import { SyncCard } from './components/SyncCard';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {
   const homes = useHomeState((state) => state.homes);
@@ -31,6 +33,8 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {
     <Screen>
       <StackHeader title={t('common.settings')} />
       <ScrollColumn>
+        <SyncCard />
+        <AccountChangeBanner />
         <RowCard title={t('settings.widgets')}>
           <Row
             leading={<IconWell icon="widgets-outline" tone="accent" />}

@@ -4,6 +4,7 @@ import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 
 import { Column } from '@/components/ui/Column';
 import { useTabBarPadding } from '@/components/ui/layout';
+import { KEYBOARD_SCROLL_PROPS } from '@/components/ui/ScrollColumn';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import type { DeviceFilter } from '@/domain/devices/deviceFilters';
 import { useSnapshot } from '@/state/hooks';
@@ -46,9 +47,7 @@ export const DeviceList = memo(function DeviceList({ query, filter, onSelectFilt
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         maintainVisibleContentPosition={{ disabled: true }}
-        automaticallyAdjustKeyboardInsets
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_SCROLL_PROPS}
         contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={
           <Column>

@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+
+import { EndpointIcon } from '@/components/EndpointIcon';
+import { StackHeader } from '@/components/StackHeader';
+import { CardSegment } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { EmptyIcon, EmptyState } from '@/components/ui/EmptyState';
+import { useBottomPadding } from '@/components/ui/layout';
+import { Row, RowText } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { KEYBOARD_SCROLL_PROPS } from '@/components/ui/ScrollColumn';
+import { SearchField } from '@/components/ui/SearchField';
+import type { StackScreenProps } from '@/routes';
+import { useAppState } from '@/state/hooks';
+import { t } from '@/translations';
+
+import { usePlan, useReportFailure } from './usePlan';
+import { useUnplacedDevices } from './useUnplacedDevices';
+
+export function RelinkMarkerScreen({ route, navigation }: StackScreenProps<'RelinkMarker'>) {
+  const { planId, markerId } = route.params;
+  const { plans } = useAppState();
+  const reportFailure = useReportFailure();
+  const paddingBottom = useBottomPadding();
+  const [query, setQuery] = useState('');
+  const devices = useUnplacedDevices(usePlan(planId)?.markers, query);
+
+  function relinkMarker(endpointId: string) {
+    reportFailure(plans.relinkMarker(markerId, endpointId));
+    navigation.goBack();
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={t('plans.relink.action')} subtitle={t('plans.relink.subtitle')} />
+      <Column className="pt-1 pb-3">
+        <SearchField value={query} onChangeText={setQuery} placeholder={t('plans.editor.search')} />
+      </Column>
+      <FlashList
+        data={devices}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: { endpoint, roomName }, index }) => (
+          <Column>
+            <CardSegment isFirst={index === 0} isLast={index === devices.length - 1}>
+              <Row
+                leading={<EndpointIcon endpoint={endpoint} />}
+                onPress={() => relinkMarker(endpoint.id)}
+              >
+                <RowText title={endpoint.name} detail={roomName} />
+              </Row>
+            </CardSegment>
+          </Column>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            illustration={<EmptyIcon icon="magnify" />}
+            title={t('plans.relink.emptyTitle')}
+            message={t('plans.relink.emptyMessage')}
+          />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom }}
+        {...KEYBOARD_SCROLL_PROPS}
+      />
+    </Screen>
+  );
+}
