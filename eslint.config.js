@@ -33,7 +33,7 @@ const designSystemZone = {
 const productionZone = { target: ['./src', './index.ts'], from: ['./dev', './test'] };
 
 module.exports = defineConfig([
-  globalIgnores(['build', 'ios', 'screenshots', 'test-results', '**/.expo', '**/*.d.ts']),
+  globalIgnores(['**/build', 'ios', 'screenshots', 'test-results', '**/.expo', '**/*.d.ts']),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },

@@ -1,0 +1,79 @@
+import { expect, test } from '@playwright/test';
+
+import { findButton, openApp, openDevice, openTab, pressButtons } from './steps';
+import { dragFingers, getCenter } from './touch';
+
+test('the desktop preview leads from the gate to Run now', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.goto('/?now=2027-01-08T22:45Z');
+  const app = page.frameLocator('iframe');
+
+  await pressButtons(app, 'Continue', 'Run now: Floor lamp, Off');
+
+  await expect(findButton(app, /^Floor lamp/)).toContainText('off now');
+});
+
+test('the control panel changes the running app', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.goto('/?skipGate');
+  const app = page.frameLocator('iframe');
+  await app.getByRole('tablist').waitFor();
+
+  await page.getByLabel('Fairy lights unreachable').check();
+
+  await expect(app.getByText('1 device not responding')).toBeVisible();
+});
+
+test('swiping a row runs it', async ({ page }) => {
+  await openApp(page);
+  const start = await getCenter(findButton(page, /^Floor lamp/));
+
+  await dragFingers(page, [start, { ...start, x: start.x - 130 }]);
+
+  await expect(page.getByRole('alert')).toContainText('Floor lamp → On 40%');
+});
+
+test('a swipe with a mouse does not open the row', async ({ page }) => {
+  await openApp(page);
+  const { x, y } = await getCenter(findButton(page, /^Floor lamp/));
+
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x - 130, y, { steps: 10 });
+  await page.mouse.up();
+
+  await page.getByRole('alert').waitFor();
+  await expect(page.getByRole('tablist')).toBeVisible();
+});
+
+test('a tap on the chart scrolls to that time', async ({ page }) => {
+  await openApp(page);
+
+  await page.getByRole('img', { name: /^Daylight/ }).tap({ position: { x: 292, y: 30 } });
+
+  await expect(page.getByText('15:58')).toBeInViewport();
+});
+
+test('the brightness slider commits where the finger lifts', async ({ page }) => {
+  await openApp(page);
+  await openDevice(page, 'Floor lamp');
+  const slider = page.getByRole('slider');
+  const center = await getCenter(slider);
+
+  await dragFingers(page, [{ ...center, x: center.x + 100 }, center]);
+
+  await expect(slider).toHaveAttribute('aria-valuenow', '50');
+});
+
+test('the scroll position of Devices survives a visit to Device detail', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Devices');
+  const list = page.getByTestId('device-list');
+  await list.getByText('Bay blind').hover();
+  await page.mouse.wheel(0, 700);
+  await expect(findButton(list, /^Back door/)).toBeInViewport();
+
+  await pressButtons(page, /^Back door/, 'Back');
+
+  await expect(findButton(list, /^Back door/)).toBeInViewport();
+});
