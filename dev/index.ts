@@ -1,6 +1,9 @@
+import './browser/hiddenScreens.css';
+
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
+import { suppressClickAfterDrag } from './browser/suppressClickAfterDrag';
 import { createDevApp } from './createDevApp';
 import { DesktopPreview } from './panel/DesktopPreview';
 
@@ -10,5 +13,7 @@ const isBrowser = Platform.OS === 'web';
 const parameters = new URLSearchParams(isBrowser ? window.location.search : '');
 const isDesktop =
   isBrowser && window.innerWidth >= MIN_DESKTOP_WIDTH && !parameters.has('fullWindow');
+
+if (isBrowser) suppressClickAfterDrag();
 
 registerRootComponent(isDesktop ? DesktopPreview : createDevApp(parameters));

@@ -11,6 +11,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 393, height: 60 }),
 }));
 
+// The test renderer has no native views, and the sheet warns when its scroll view has no handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 // Metro compiles global.css, so under jest its variables have no values.
 jest.mock('uniwind', () => {
   const { memoize } = jest.requireActual('es-toolkit');

@@ -1,0 +1,8 @@
+/*
+ * On iOS a covered screen keeps its layout. In a browser the navigators give it `display: none`,
+ * which makes its list measure every row as 0 high and lose its scroll position.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
