@@ -38,11 +38,7 @@ export function createAutomationState({ homeGateway, storage, system }: Services
       recordsSchema,
     );
     const previousRecords = storedRecords.readValue();
-    const modifications = trackModifications(
-      snapshot.automations,
-      previousRecords,
-      system.getNowMs(),
-    );
+    const modifications = trackModifications(snapshot, previousRecords, system.getNowMs());
     store.setState({ modifications });
     if (!isEqual(modifications, previousRecords)) storedRecords.writeValue(modifications);
   }

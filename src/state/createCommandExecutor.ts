@@ -1,15 +1,18 @@
-import { groupBy, uniqBy } from 'es-toolkit';
+import { delay, groupBy, uniq } from 'es-toolkit';
 
 import type { Command, CommandFailure, CommandResult } from '@/domain/commands/types';
 import type { Action } from '@/domain/home/automationTypes';
 import { ENDPOINT_KIND_DEFINITIONS } from '@/domain/home/endpointKinds';
-import { getAccessoryIds, getHomeIndex } from '@/domain/home/getHomeIndex';
-import { getErrorCode } from '@/domain/home/HomeError';
+import { findEndpoint, getAccessoryIds } from '@/domain/home/getHomeIndex';
+import { getErrorCode, type HomeErrorCode, isConnectionFailure } from '@/domain/home/HomeError';
 import { isJammed, isNotResponding } from '@/domain/home/liveValues';
-import type { HomeSnapshot } from '@/domain/home/types';
+import type { Endpoint, HomeSnapshot } from '@/domain/home/types';
 import type { HomeGateway } from '@/services/homeKit/HomeGateway';
 
 import type { LiveHomeState } from './createLiveState';
+
+const LOCK_TRAVEL_TIMEOUT_MS = 4_000;
+const JAM_POLL_INTERVAL_MS = 250;
 
 /** Returns a function that sends a confirmed command to the home and reports what failed. */
 export function createCommandExecutor(
@@ -17,29 +20,46 @@ export function createCommandExecutor(
   live: LiveHomeState,
   isSuperseded: (action: Action) => boolean,
 ) {
-  const lastWriteByEndpointId = new Map<string, Promise<unknown>>();
+  const lastWriteByEndpointId = new Map<string, Promise<HomeErrorCode | void>>();
+
+  /** A lock that was jammed before the command reports its new state only once its motor stops. */
+  async function staysJammed(endpoint: Endpoint): Promise<boolean> {
+    for (
+      let elapsedMs = 0;
+      isJammed(endpoint, live.store.getState().values);
+      elapsedMs += JAM_POLL_INTERVAL_MS
+    ) {
+      if (elapsedMs >= LOCK_TRAVEL_TIMEOUT_MS) return true;
+      await delay(JAM_POLL_INTERVAL_MS);
+    }
+    return false;
+  }
+
+  async function findFailures(endpoint: Endpoint): Promise<CommandFailure[]> {
+    const endpointId = endpoint.id;
+    if (isNotResponding(endpoint.accessoryId, live.store.getState()))
+      return [{ endpointId, code: 'unreachable' }];
+    return (await staysJammed(endpoint)) ? [{ endpointId, code: 'jammed' }] : [];
+  }
 
   /** Reads the devices of actions again, and returns those that do not respond or are jammed. */
   async function verifyActions(snapshot: HomeSnapshot, actions: Action[]) {
     await live.readAccessories(getAccessoryIds(snapshot, actions));
-    const liveState = live.store.getState();
-    return uniqBy(actions, ({ endpointId }) => endpointId).flatMap(
-      ({ endpointId }): CommandFailure[] => {
-        const endpoint = getHomeIndex(snapshot).endpoints.get(endpointId);
-        if (!endpoint) return [];
-        if (isNotResponding(endpoint.accessoryId, liveState)) {
-          return [{ endpointId, code: 'unreachable' }];
-        }
-        return isJammed(endpoint, liveState.values) ? [{ endpointId, code: 'jammed' }] : [];
-      },
+    const endpoints = uniq(
+      actions.flatMap(({ endpointId }) => findEndpoint(snapshot, endpointId) ?? []),
     );
+    return (await Promise.all(endpoints.map(findFailures))).flat();
   }
 
-  /** Writes after the endpoint's earlier writes, skipping values that a later command replaced. */
-  function enqueueWrites(endpointId: string, actions: Action[]) {
+  /**
+   * Writes after the endpoint's earlier writes, skipping values that a later command replaced. If
+   * an earlier write does not reach the device, this one fails with it instead of waiting again.
+   */
+  async function enqueueWrites(endpointId: string, actions: Action[]) {
     const previousWrite = lastWriteByEndpointId.get(endpointId);
     async function writeActions() {
-      await previousWrite;
+      const previousCode = await previousWrite;
+      if (previousCode && isConnectionFailure(previousCode)) return previousCode;
       for (const action of actions) {
         if (isSuperseded(action)) continue;
         await homeGateway.writeCharacteristic(action.characteristicId, action.value);
@@ -47,14 +67,16 @@ export function createCommandExecutor(
     }
     const write = writeActions().catch(getErrorCode);
     lastWriteByEndpointId.set(endpointId, write);
-    return write;
+    const code = await write;
+    if (lastWriteByEndpointId.get(endpointId) === write) lastWriteByEndpointId.delete(endpointId);
+    return code;
   }
 
   async function writeEndpoint(snapshot: HomeSnapshot, endpointId: string, actions: Action[]) {
     const code = await enqueueWrites(endpointId, actions);
     if (code) return [{ endpointId, code }];
     // Locks, doors, blinds and alarms report their state apart from the written target.
-    const kind = getHomeIndex(snapshot).endpoints.get(endpointId)?.kind ?? 'other';
+    const kind = findEndpoint(snapshot, endpointId)?.kind ?? 'other';
     const { stateCharacteristic } = ENDPOINT_KIND_DEFINITIONS[kind];
     const hasSeparateState = stateCharacteristic !== undefined && stateCharacteristic !== 'power';
     return hasSeparateState ? verifyActions(snapshot, actions) : [];
@@ -62,6 +84,7 @@ export function createCommandExecutor(
 
   /** HomeKit reports one error for a whole scene, so reading its devices finds which failed. */
   async function runScene(snapshot: HomeSnapshot, sceneId: string, actions: Action[]) {
+    await Promise.all(actions.map(({ endpointId }) => lastWriteByEndpointId.get(endpointId)));
     const code = await homeGateway.runScene(sceneId).catch(getErrorCode);
     const verification = verifyActions(snapshot, actions);
     if (code && code !== 'unknown' && code !== 'unreachable') return [{ code }];

@@ -20,7 +20,7 @@ export type HomeStatus =
   | 'failed'
   | 'ready';
 
-/** `snapshot` is the selected home, and is present exactly when `status` is `ready`. */
+/** `snapshot` is the selected home. It outlasts a failed reload, so that no open screen closes. */
 type HomeData = { status: HomeStatus; homes: HomeSummary[]; snapshot: HomeSnapshot | undefined };
 
 export type HomeState = ReturnType<typeof createHomeState>;
@@ -42,8 +42,9 @@ export function createHomeState({ homeGateway, system }: Services, settings: Set
   const store = createStore<HomeData>(() =>
     createEmptyData(settings.store.getState().hasRequestedAccess ? 'loading' : 'unrequested'),
   );
-  let requestedHomeId = settings.store.getState().selectedHomeId;
-  let latestLoadId = 0;
+  /** A choice of home is stored only once that home has loaded. */
+  let requestedHomeId: string | undefined;
+  let latestLoad: Promise<void> | undefined;
 
   /** A home keeps the time zone that the phone had when it first listed the home. */
   function initializeLocation(homeId: string): LocationSetting {
@@ -58,32 +59,46 @@ export function createHomeState({ homeGateway, system }: Services, settings: Set
     return homeGateway.readHome(homeId, initializeLocation(homeId));
   }
 
+  function createFailureData(error: unknown, homes = store.getState().homes): HomeData {
+    if (getErrorCode(error) === 'notAuthorized') return createEmptyData('denied');
+    const { snapshot } = store.getState();
+    const isStillListed = homes.some(({ id }) => id === snapshot?.home.id);
+    return { status: 'failed', homes, snapshot: isStillListed ? snapshot : undefined };
+  }
+
   async function fetchHomeData(): Promise<HomeData> {
     const authorization = await homeGateway.requestAuthorization();
     if (authorization !== 'granted') return createEmptyData(authorization);
     if (store.getState().status === 'requesting') store.setState({ status: 'loading' });
     const homes = await homeGateway.listHomes();
     homes.forEach(({ id }) => initializeLocation(id));
-    const home = findHome(homes, requestedHomeId);
+    const home =
+      homes.find(({ id }) => id === requestedHomeId) ??
+      findHome(homes, settings.store.getState().selectedHomeId);
     if (!home) return createEmptyData('noHomes');
-    return { status: 'ready', homes, snapshot: await readSnapshot(home.id) };
+    return readSnapshot(home.id).then(
+      (snapshot) => ({ status: 'ready', homes, snapshot }),
+      (error: unknown) => createFailureData(error, homes),
+    );
   }
 
-  /** Reads the selected home again. When loads overlap, only the latest takes effect. */
-  async function loadHome() {
-    if (!settings.store.getState().hasRequestedAccess) return;
-    const loadId = ++latestLoadId;
-    if (store.getState().status === 'failed') store.setState({ status: 'loading' });
-    const data = await fetchHomeData().catch((error: unknown) =>
-      createEmptyData(getErrorCode(error) === 'notAuthorized' ? 'denied' : 'failed'),
-    );
-    if (loadId !== latestLoadId) return;
-    // A choice is stored only once its home has loaded, so one unreadable home cannot block the others.
-    const { selectedHomeId } = settings.store.getState();
-    if (data.status === 'failed') requestedHomeId = selectedHomeId;
-    if (requestedHomeId !== selectedHomeId)
+  function applyHomeData(data: HomeData) {
+    if (requestedHomeId !== undefined && requestedHomeId === data.snapshot?.home.id) {
       settings.updateSettings({ selectedHomeId: requestedHomeId });
+    }
+    requestedHomeId = undefined;
     store.setState(data);
+  }
+
+  /** Reads the selected home again. Overlapping loads all resolve when the latest has taken effect. */
+  async function loadHome(): Promise<void> {
+    if (!settings.store.getState().hasRequestedAccess) return;
+    if (store.getState().status === 'failed') store.setState({ status: 'loading' });
+    const load: Promise<void> = fetchHomeData()
+      .catch(createFailureData)
+      .then((data) => (load === latestLoad ? applyHomeData(data) : latestLoad));
+    latestLoad = load;
+    return load;
   }
 
   function requestAccess() {

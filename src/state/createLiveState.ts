@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { delay, partition } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import { getAccessoryEndpoints, getAccessoryIds, getHomeIndex } from '@/domain/home/getHomeIndex';
@@ -11,6 +11,9 @@ import type { TimelineState } from './createTimelineState';
 
 /** Changes are applied in batches, so that a burst of events causes at most one render per frame. */
 const BATCH_INTERVAL_MS = 16;
+
+/** Names and serial numbers are read after the states, but do not wait for a read to time out. */
+const MAX_IDENTITY_DELAY_MS = 2_000;
 
 /** `hasReadIdentities` turns true once the reads of the home's serial numbers have settled. */
 type LiveData = LiveState & { hasReadIdentities: boolean };
@@ -96,8 +99,10 @@ export function createLiveState(
       [...new Set([...scheduledIds, ...snapshot.accessories.map(({ id }) => id)])],
       (id) => store.getState().connections.get(id) === 'notResponding',
     );
-    await readAccessories([...otherIds, ...failedIds], signal);
+    const stateReads = readAccessories([...otherIds, ...failedIds], signal);
+    await Promise.race([stateReads, delay(MAX_IDENTITY_DELAY_MS)]);
     void readIdentities(snapshot, signal);
+    await stateReads;
   }
 
   async function readNewAccessories(snapshot: HomeSnapshot, previous: HomeSnapshot) {

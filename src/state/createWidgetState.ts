@@ -29,8 +29,6 @@ type Dependencies = {
   locale: { store: StoreApi<LocaleSettings> };
 };
 
-export type WidgetState = ReturnType<typeof createWidgetState>;
-
 /** Holds the widget home's snapshot, and keeps the stored widget timeline up to date. */
 export function createWidgetState(
   { widgets, system }: { widgets: WidgetService; system: SystemService },

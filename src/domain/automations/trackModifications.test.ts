@@ -16,8 +16,8 @@ const timer = createTimerTrigger('Timer', Date.UTC(2027, 0, 9), switchOn(lamp), 
 });
 
 function trackTrigger(trigger, previousRecords, nowMs) {
-  const { automations } = mapHome(createHome({ accessories: [lamp], triggers: [trigger] }), LONDON);
-  return trackModifications(automations, previousRecords, nowMs);
+  const snapshot = mapHome(createHome({ accessories: [lamp], triggers: [trigger] }), LONDON);
+  return trackModifications(snapshot, previousRecords, nowMs);
 }
 
 test.each([
@@ -38,4 +38,12 @@ test.each([
   expect(
     trackTrigger(after, trackTrigger(before, undefined, 1), 2)[after.id].modifiedAtMs,
   ).toBeUndefined();
+});
+
+test('dates a new clock time of a repeating timer', () => {
+  const editedTimer = { ...timer, fireDateMs: Date.UTC(2027, 0, 9, 8, 30) };
+
+  expect(trackTrigger(editedTimer, trackTrigger(timer, undefined, 1), 2).Timer.modifiedAtMs).toBe(
+    2,
+  );
 });

@@ -3,8 +3,9 @@ import { partition } from 'es-toolkit';
 import { findPressAutomations } from './findPressAutomations';
 import { selectWrites } from '../commands/selectWrites';
 import type { Action, Automation, PressType } from '../home/automationTypes';
+import { isResponding } from '../home/liveValues';
 import type { Endpoint, HomeSnapshot, LiveState } from '../home/types';
-import { getLocalTime } from '../time/localTime';
+import { getEpochDay, getWeekday } from '../time/localTime';
 import { evaluateCondition } from '../timeline/evaluateCondition';
 import { runsOnWeekday } from '../timeline/runsOnWeekday';
 
@@ -14,7 +15,7 @@ export type Simulation = { started: Automation[]; skipped: Automation[]; actions
 function getConditionValues(snapshot: HomeSnapshot, live: LiveState) {
   const values = new Map(live.values);
   for (const { accessoryId, characteristics } of snapshot.endpoints) {
-    if (live.connections.get(accessoryId) === 'responding') continue;
+    if (isResponding(accessoryId, live)) continue;
     Object.values(characteristics).forEach(({ id }) => values.delete(id));
   }
   return values;
@@ -28,7 +29,7 @@ export function planSimulation(
   press: PressType,
   nowMs: number,
 ): Simulation {
-  const { weekday } = getLocalTime(nowMs, snapshot.home.timeZone);
+  const weekday = getWeekday(getEpochDay(nowMs, snapshot.home.timeZone));
   const values = getConditionValues(snapshot, live);
   const context = { timestampMs: nowMs, location: snapshot.home, values };
   const [started, skipped] = partition(

@@ -28,6 +28,7 @@ test.each([
   ['Sam’s lamp', "sam's"],
   ["Sam's lamp", 'sam’s'],
   ['Sam’s lamp', 'sams'],
+  ['T.V.', 'tv'],
   ['Łazienka', 'laz'],
   ['Straßenlicht', 'strass'],
   ['IŞIK', 'ışık'],

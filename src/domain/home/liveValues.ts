@@ -41,3 +41,8 @@ export function isJammed(endpoint: Endpoint, values: CharacteristicValues): bool
 export function isNotResponding(accessoryId: string, live: LiveState): boolean {
   return live.connections.get(accessoryId) === 'notResponding';
 }
+
+/** False both while the accessory is being checked and while it does not respond. */
+export function isResponding(accessoryId: string, live: LiveState): boolean {
+  return live.connections.get(accessoryId) === 'responding';
+}

@@ -53,7 +53,6 @@ export type Endpoint = {
   kind: EndpointKind;
   /** `<service type code>:<index among the accessory's services of that type>`. */
   serviceKey: string;
-  isPrimary: boolean;
   characteristics: Characteristics;
 };
 

@@ -55,13 +55,13 @@ export function hashEndpoint(
 ): Pick<MarkerRecord, 'serialHash' | 'nameHash' | 'isNameShared'> {
   const serialText = findSerialText(snapshot, endpoint, values);
   const nameText = getNameText(snapshot, endpoint);
-  const namesakes = snapshot.endpoints.filter(
+  const sameNameEndpoints = snapshot.endpoints.filter(
     (other) => other.name === endpoint.name && getNameText(snapshot, other) === nameText,
   );
   return {
     serialHash: serialText && hashIdentity(planId, serialText),
     nameHash: hashIdentity(planId, nameText),
-    isNameShared: namesakes.length > 1,
+    isNameShared: sameNameEndpoints.length > 1,
   };
 }
 

@@ -47,10 +47,10 @@ export function containsPoint(rect: Rect, point: Point): boolean {
 /** Centres a side that is shorter than the frame's, and lets a longer one leave no gap. */
 function constrainStart(start: number, length: number, frameStart: number, frameLength: number) {
   'worklet';
-  const slack = frameLength - length;
-  return slack >= 0
-    ? frameStart + slack / 2
-    : Math.min(frameStart, Math.max(frameStart + slack, start));
+  const freeLength = frameLength - length;
+  return freeLength >= 0
+    ? frameStart + freeLength / 2
+    : Math.min(frameStart, Math.max(frameStart + freeLength, start));
 }
 
 export function panRect({ x, y, width, height }: Rect, offset: Point, frame: Rect): Rect {

@@ -19,19 +19,19 @@ test.each([
   expect(findExpiredIds(recordSet, nowMs)).toEqual(expectedIds);
 });
 
-test('the oldest tombstones expire at the record limit', () => {
+test('the oldest tombstones expire at the key limit', () => {
   const tombstones = [3, 1, 2].map((updatedAt) =>
     createTombstoneRecord(`at ${updatedAt}`, updatedAt),
   );
-  expect(findExpiredIds(createRecordSet([...createMarkers(899), ...tombstones]), 4)).toEqual([
+  expect(findExpiredIds(createRecordSet([...createMarkers(979), ...tombstones]), 4)).toEqual([
     'at 1',
     'at 2',
   ]);
 });
 
-test('at the record limit, the markers of a deleted plan expire before its tombstone', () => {
+test('at the key limit, the markers of a deleted plan expire before its tombstone', () => {
   const deletedRecords = [createTombstoneRecord('loft', 0), createMarkerRecord({ planId: 'loft' })];
-  expect(findExpiredIds(createRecordSet([...createMarkers(899), ...deletedRecords]), 4)).toEqual([
+  expect(findExpiredIds(createRecordSet([...createMarkers(979), ...deletedRecords]), 4)).toEqual([
     'marker',
   ]);
 });
@@ -50,4 +50,10 @@ test('tombstones do not count toward the limit', () => {
   expect(
     canAddRecord(createRecordSet([...createMarkers(899), createTombstoneRecord('loft', 0)])),
   ).toBe(true);
+});
+
+test('a new tombstone survives beside 900 records', () => {
+  expect(
+    findExpiredIds(createRecordSet([...createMarkers(900), createTombstoneRecord('loft', 0)]), 4),
+  ).toEqual([]);
 });

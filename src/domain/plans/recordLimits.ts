@@ -3,8 +3,13 @@ import { sortBy } from 'es-toolkit';
 import type { RecordSet, SyncedRecord } from './planRecords';
 import { DAY_MS } from '../time/durations';
 
-/** iCloud allows 1,024 keys. The rest is for records that devices add concurrently. */
 export const MAX_RECORD_COUNT = 900;
+
+/**
+ * Leaves room for tombstones beside a full set of records. iCloud allows 1,024 keys; the rest is for
+ * records that devices add concurrently.
+ */
+const MAX_KEY_COUNT = 980;
 
 const TOMBSTONE_LIFETIME_MS = 365 * DAY_MS;
 
@@ -30,7 +35,7 @@ export function canAddRecord(recordSet: RecordSet): boolean {
 
 /**
  * Returns the ids of the records deleted over a year before nowMs, and of those that exceed
- * MAX_RECORD_COUNT: first the markers of deleted plans, then the oldest tombstones.
+ * MAX_KEY_COUNT: first the markers of deleted plans, then the oldest tombstones.
  */
 export function findExpiredIds(recordSet: RecordSet, nowMs: number): string[] {
   const isExpired = (record: SyncedRecord) =>
@@ -38,7 +43,7 @@ export function findExpiredIds(recordSet: RecordSet, nowMs: number): string[] {
 
   const deletedRecords = listDeletedRecords(recordSet);
   const expiredRecords = deletedRecords.filter(isExpired);
-  const excessCount = countRecords(recordSet) - expiredRecords.length - MAX_RECORD_COUNT;
+  const excessCount = countRecords(recordSet) - expiredRecords.length - MAX_KEY_COUNT;
   if (excessCount > 0) {
     const candidates = deletedRecords.filter((record) => !isExpired(record));
     expiredRecords.push(...sortBy(candidates, ['kind', 'updatedAt', 'id']).slice(0, excessCount));

@@ -3,19 +3,6 @@ import { getUtcOffsetMinutes } from './getUtcOffsetMinutes';
 
 export { getUtcOffsetMinutes };
 
-export type LocalTime = {
-  /** The local date, as the number of days since 1970-01-01. */
-  epochDay: number;
-  year: number;
-  /** 1 is January. */
-  month: number;
-  day: number;
-  /** 0 is Sunday. */
-  weekday: number;
-  hour: number;
-  minute: number;
-};
-
 export type ResolvedTime = { timestampMs: number; isInDstGap: boolean };
 
 /** 1970-01-01 was a Thursday. */
@@ -49,20 +36,6 @@ export function getWeekday(epochDay: number): number {
   return ((epochDay % DAYS_PER_WEEK) + DAYS_PER_WEEK + EPOCH_WEEKDAY) % DAYS_PER_WEEK;
 }
 
-export function getLocalTime(timestampMs: number, timeZone: string): LocalTime {
-  const wallClock = new Date(getWallClockMs(timestampMs, timeZone));
-  return {
-    epochDay: Math.floor(wallClock.getTime() / DAY_MS),
-    year: wallClock.getUTCFullYear(),
-    month: wallClock.getUTCMonth() + 1,
-    day: wallClock.getUTCDate(),
-    weekday: wallClock.getUTCDay(),
-    hour: wallClock.getUTCHours(),
-    minute: wallClock.getUTCMinutes(),
-  };
-}
-
-/** Returns the first instant of epochDay, which is 01:00 where DST skips midnight. */
 export function getDayStartMs(epochDay: number, timeZone: string): number {
   return resolveWallClock(epochDay * DAY_MS, timeZone).timestampMs;
 }

@@ -1,4 +1,5 @@
 import { buildEntries } from './buildEntries';
+import { hasSolarTrigger } from './dependsOnSun';
 import { expandTrigger } from './expandTrigger';
 import { isTimedTrigger } from './isTimedTrigger';
 import type { Timeline, TimeRange, UntimedAutomation } from './types';
@@ -18,7 +19,7 @@ function getUntimedReason(
   triggers: Trigger[],
   location: HomeLocation,
 ): UntimedAutomation['reason'] {
-  if (!triggers.some(({ type }) => type === 'solar')) return 'untimedTrigger';
+  if (!hasSolarTrigger({ triggers })) return 'untimedTrigger';
   return hasCoordinates(location) ? 'noSolarEvent' : 'locationUnknown';
 }
 

@@ -8,7 +8,7 @@ import { buildEntries } from '../timeline/buildEntries';
 import { TIMELINE_WINDOW_MS } from '../timeline/buildTimeline';
 import type { TimelineEntry } from '../timeline/types';
 
-const MAX_ENTRY_COUNT = 8;
+const MAX_ROW_COUNT = 8;
 const MAX_DURATION_MS = 7 * DAY_MS;
 
 /** The next entries from startMs until the start of the following period. */
@@ -56,7 +56,7 @@ function mergeEntries(timedEntries: TimelineEntry[], intervalEntries: TimelineEn
   const [earliestEntry, ...otherEntries] = sortBy(intervalEntries, ['timestampMs']);
   if (!earliestEntry) return timedEntries;
   const sortedEntries = sortBy([...timedEntries, earliestEntry], ['timestampMs']);
-  return [...sortedEntries, ...otherEntries].slice(0, MAX_ENTRY_COUNT);
+  return [...sortedEntries, ...otherEntries].slice(0, MAX_ROW_COUNT);
 }
 
 /**
@@ -72,7 +72,7 @@ export function buildWidgetSchedule(
   const { timedEntries, intervalEntries, changeTimesMs } = collectEntries(
     snapshot,
     nowMs,
-    maxPeriodCount + MAX_ENTRY_COUNT,
+    maxPeriodCount + MAX_ROW_COUNT,
   );
   const firstRunsMs = intervalEntries
     .filter((entry) => !getActiveIntervalMinutes(entry, nowMs))
@@ -86,7 +86,7 @@ export function buildWidgetSchedule(
   const periods = startTimesMs.slice(0, maxPeriodCount).map((startMs) => {
     while ((timedEntries[nextIndex]?.timestampMs ?? Infinity) <= startMs) nextIndex++;
     const entries = mergeEntries(
-      timedEntries.slice(nextIndex, nextIndex + MAX_ENTRY_COUNT),
+      timedEntries.slice(nextIndex, nextIndex + MAX_ROW_COUNT),
       intervalEntries.flatMap((entry) => advanceEntry(entry, startMs) ?? []),
     );
     return { startMs, entries };

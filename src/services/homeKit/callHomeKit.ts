@@ -2,7 +2,7 @@ import { TimeoutError, withTimeout } from 'es-toolkit';
 
 import { HomeError, type HomeErrorCode } from '@/domain/home/HomeError';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 const ERROR_CODES: Record<string, HomeErrorCode> = {
   'HMErrorDomain:2': 'notFound',

@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import { getErrorCode, isConnectionFailure } from '@/domain/home/HomeError';
 import type { Characteristic, HomeSnapshot } from '@/domain/home/types';
 
+import type { ConnectionTracker } from './createConnectionTracker';
 import { createReadQueue } from './createReadQueue';
 import type { ValueClient } from './createValueClient';
 import type { HomeChange, HomeGateway } from './HomeGateway';
@@ -15,17 +16,11 @@ import {
 /** Many bridged accessories that work never answer these reads. */
 const CONSTANT_READ_TIMEOUT_MS = 2_000;
 
-type Dependencies = {
-  valueClient: ValueClient;
-  emitChange(change: HomeChange): void;
-  isReachable(accessoryId: string): boolean;
-};
-
-export function createAccessoryReader({
-  valueClient,
-  emitChange,
-  isReachable,
-}: Dependencies): Pick<HomeGateway, 'readStates' | 'readIdentities'> {
+export function createAccessoryReader(
+  valueClient: ValueClient,
+  connections: ConnectionTracker,
+  emitChange: (change: HomeChange) => void,
+): Pick<HomeGateway, 'readStates' | 'readIdentities'> {
   const readItems = createReadQueue();
 
   /** Returns whether the accessory responded. Stops at the first read that does not reach it. */
@@ -41,7 +36,7 @@ export function createAccessoryReader({
         emitChange({ type: 'value', characteristicId: id });
       }
     }
-    return hasResponded || isReachable(accessoryId);
+    return hasResponded || connections.isReachable(accessoryId);
   }
 
   /** Returns how many values HomeKit had not cached. A failure does not affect any status. */
@@ -61,8 +56,8 @@ export function createAccessoryReader({
       readItems(
         accessoryIds,
         async (accessoryId) => {
-          const isResponding = await readAccessory(snapshot, accessoryId);
-          emitChange({ type: 'connection', accessoryId, isResponding });
+          const reportResponse = connections.startRequest(accessoryId);
+          reportResponse(await readAccessory(snapshot, accessoryId));
         },
         signal,
       ),

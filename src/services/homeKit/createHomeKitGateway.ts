@@ -1,6 +1,7 @@
 import { getHomeIndex } from '@/domain/home/getHomeIndex';
 import type { HomeSnapshot } from '@/domain/home/types';
 
+import { createConnectionTracker } from './createConnectionTracker';
 import { createEmitter } from '../createEmitter';
 import { callHomeKit } from './callHomeKit';
 import { createAccessoryReader } from './createAccessoryReader';
@@ -13,23 +14,11 @@ import { mapValidItems } from './mapValidItems';
 export function createHomeKitGateway(homeKit: HomeKitModule): HomeGateway {
   const { emitEvent: emitChange, addListener } = createEmitter<HomeChange>();
   const snapshotsByHomeId = new Map<string, HomeSnapshot>();
-  const unreachableAccessoryIds = new Set<string>();
-  const isReachable = (accessoryId: string) => !unreachableAccessoryIds.has(accessoryId);
-  const valueClient = createValueClient(homeKit, emitChange);
-  const reader = createAccessoryReader({ valueClient, emitChange, isReachable });
+  const connections = createConnectionTracker(emitChange, readAccessoryAgain);
+  const valueClient = createValueClient(homeKit, connections, emitChange);
+  const reader = createAccessoryReader(valueClient, connections, emitChange);
 
-  /**
-   * Acts on transitions only: HomeKit repeats the flag, and it stays false for some accessories that
-   * answer reads. An accessory that returns is read again, since its values may have changed.
-   */
-  function updateReachability(accessoryId: string, isNowReachable: boolean) {
-    if (isNowReachable === isReachable(accessoryId)) return;
-    if (!isNowReachable) {
-      unreachableAccessoryIds.add(accessoryId);
-      emitChange({ type: 'connection', accessoryId, isResponding: false });
-      return;
-    }
-    unreachableAccessoryIds.delete(accessoryId);
+  function readAccessoryAgain(accessoryId: string) {
     for (const snapshot of snapshotsByHomeId.values()) {
       if (getHomeIndex(snapshot).accessories.has(accessoryId)) {
         void reader.readStates(snapshot, [accessoryId]);
@@ -43,7 +32,7 @@ export function createHomeKitGateway(homeKit: HomeKitModule): HomeGateway {
       case 'configuration':
         return emitChange({ type: change.kind });
       case 'reachability':
-        return updateReachability(change.accessoryId, change.isReachable);
+        return connections.updateReachability(change.accessoryId, change.isReachable);
       case 'value':
         return valueClient.reportUpdate(change.characteristicId, change.value);
     }
@@ -62,7 +51,7 @@ export function createHomeKitGateway(homeKit: HomeKitModule): HomeGateway {
       snapshotsByHomeId.set(homeId, snapshot);
       for (const accessory of source.accessories.filter(Boolean)) {
         valueClient.registerAccessory(accessory);
-        updateReachability(accessory.id, accessory.isReachable);
+        connections.updateReachability(accessory.id, accessory.isReachable);
       }
       return snapshot;
     },

@@ -5,6 +5,7 @@ import { getErrorCode, HomeError, isConnectionFailure } from '@/domain/home/Home
 
 import { callHomeKit } from './callHomeKit';
 import { decodeValue, encodeValue } from './characteristicValues';
+import type { ConnectionTracker } from './createConnectionTracker';
 import type { LiveChange } from './HomeGateway';
 import type { HomeKitAccessory, HomeKitModule, HomeKitValue } from './homeKitTypes';
 import { mapValidItems } from './mapValidItems';
@@ -17,6 +18,7 @@ export type ValueClient = ReturnType<typeof createValueClient>;
 /** Reads and writes single characteristics, and reports every value that it learns as a change. */
 export function createValueClient(
   homeKit: HomeKitModule,
+  connections: ConnectionTracker,
   emitChange: (change: LiveChange) => void,
 ) {
   const records = new Map<string, CharacteristicRecord>();
@@ -39,7 +41,7 @@ export function createValueClient(
     if (!record) return;
     updateCounts.set(characteristicId, (updateCounts.get(characteristicId) ?? 0) + 1);
     emitValue(characteristicId, rawValue);
-    emitChange({ type: 'connection', accessoryId: record.accessoryId, isResponding: true });
+    connections.reportActivity(record.accessoryId);
   }
 
   return {
@@ -77,6 +79,7 @@ export function createValueClient(
       if (!record) {
         throw new HomeError('notFound', `Unknown characteristicId=${characteristicId}`);
       }
+      const reportResponse = connections.startRequest(record.accessoryId);
       const rawValue = encodeValue(record.type, value);
       // HomeKit sends no event for the app's own write. The update is chained to the native promise
       // so that a write that completes after the timeout is still reported.
@@ -86,9 +89,7 @@ export function createValueClient(
       try {
         await callHomeKit(request);
       } catch (error) {
-        if (isConnectionFailure(getErrorCode(error))) {
-          emitChange({ type: 'connection', accessoryId: record.accessoryId, isResponding: false });
-        }
+        if (isConnectionFailure(getErrorCode(error))) reportResponse(false);
         throw error;
       }
     },

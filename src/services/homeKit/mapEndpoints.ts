@@ -19,6 +19,20 @@ function hasDistinctLabelIndexes(services: MappedService[]): boolean {
   return uniq(labelIndexes).length === services.length;
 }
 
+/** Returns "Socket 2", or the service's own name and the number if a sibling already has that name. */
+function createNumberedName(
+  { kind, name }: MappedService,
+  number: number | undefined,
+  siblings: MappedService[],
+) {
+  const kindName = kind === 'plug' ? t('home.socket') : t(`home.kind.${kind}`);
+  const numberedName = t('home.numberedEndpoint', { kind: kindName, number });
+  const isTaken = siblings.some((sibling) => sibling.name === numberedName);
+  return isTaken
+    ? t('home.numberedEndpoint', { kind: name ?? t('home.kind.other'), number })
+    : numberedName;
+}
+
 /** Names the services of accessory, and orders those of one type by their label index. */
 export function mapEndpoints(accessory: Accessory, services: MappedService[]): Endpoint[] {
   const soleService = findSoleService(services);
@@ -39,12 +53,8 @@ export function mapEndpoints(accessory: Accessory, services: MappedService[]): E
       const isNameShared = siblings.some(
         (sibling) => sibling !== service && getServiceName(sibling) === serviceName,
       );
-      const shortName = isNameShared
-        ? t('home.numberedEndpoint', {
-            kind: service.kind === 'plug' ? t('home.socket') : t(`home.kind.${service.kind}`),
-            number: usesLabelIndex ? service.labelIndex : index + 1,
-          })
-        : serviceName;
+      const number = usesLabelIndex ? service.labelIndex : index + 1;
+      const shortName = isNameShared ? createNumberedName(service, number, siblings) : serviceName;
       return {
         id: service.id,
         accessoryId: accessory.id,
@@ -53,7 +63,6 @@ export function mapEndpoints(accessory: Accessory, services: MappedService[]): E
         shortName,
         kind: service.kind,
         serviceKey: `${typeCode}:${index}`,
-        isPrimary: service.isPrimary,
         characteristics: service.characteristics,
       };
     });

@@ -14,7 +14,6 @@ export type MappedService = {
   name?: string;
   hasFactoryName: boolean;
   labelIndex?: number;
-  isPrimary: boolean;
   characteristics: Characteristics;
   /** Every characteristic of the service, including those named `other`. */
   sources: { name: CharacteristicName; source: HomeKitCharacteristic }[];
@@ -60,7 +59,6 @@ export function mapService(service: HomeKitService): MappedService {
     name,
     hasFactoryName: typeof factoryName === 'string' && factoryName.trim() === name,
     labelIndex: typeof labelIndex === 'number' ? labelIndex : undefined,
-    isPrimary: service.isPrimaryService,
     characteristics,
     sources,
   };

@@ -1,7 +1,9 @@
 import { difference, uniqBy } from 'es-toolkit';
 
+import type { CharacteristicCondition } from '@/domain/home/automationTypes';
 import { CHARACTERISTIC_NAMES, type CharacteristicName } from '@/domain/home/characteristics';
 import { getAccessoryEndpoints, getHomeIndex } from '@/domain/home/getHomeIndex';
+import { listConditions } from '@/domain/home/listConditions';
 import type { Accessory, Characteristic, Endpoint, HomeSnapshot } from '@/domain/home/types';
 
 const STATE_CHARACTERISTICS = difference<CharacteristicName>(CHARACTERISTIC_NAMES, [
@@ -30,11 +32,30 @@ function selectReadable(
     .filter((characteristic): characteristic is Characteristic => !!characteristic?.isReadable);
 }
 
-/** Returns the characteristics whose current values the app displays for accessoryId. */
+const conditionCache = new WeakMap<HomeSnapshot, CharacteristicCondition[]>();
+
+/** Returns the conditions on a device's state that a simulated press has to evaluate. */
+function getPressConditions(snapshot: HomeSnapshot): CharacteristicCondition[] {
+  const conditions =
+    conditionCache.get(snapshot) ??
+    snapshot.automations
+      .filter(({ triggers }) => triggers.some(({ type }) => type === 'button'))
+      .flatMap(({ condition }) => listConditions(condition))
+      .filter((condition) => condition.type === 'characteristic')
+      .filter(({ characteristic }) => characteristic !== 'buttonPress');
+  conditionCache.set(snapshot, conditions);
+  return conditions;
+}
+
+/** Returns the characteristics of accessoryId whose current values the app displays or evaluates. */
 export function selectStateCharacteristics(snapshot: HomeSnapshot, accessoryId: string) {
   const accessory = getHomeIndex(snapshot).accessories.get(accessoryId);
-  const owners = [...getAccessoryEndpoints(snapshot, accessoryId), accessory];
-  return uniqBy(selectReadable(owners, STATE_CHARACTERISTICS), ({ id }) => id);
+  const endpoints = getAccessoryEndpoints(snapshot, accessoryId);
+  const evaluated = getPressConditions(snapshot)
+    .filter(({ endpointId }) => endpoints.some(({ id }) => id === endpointId))
+    .map(({ characteristicId }) => ({ id: characteristicId, supportsNotification: true }));
+  const displayed = selectReadable([...endpoints, accessory], STATE_CHARACTERISTICS);
+  return uniqBy([...displayed, ...evaluated], ({ id }) => id);
 }
 
 /** Returns the characteristics whose values can change the name or the order of an endpoint. */

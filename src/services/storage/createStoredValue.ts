@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { KeyValueStorage } from './KeyValueStorage';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export type StoredValue<Value> = {
   readValue(): Value | undefined;

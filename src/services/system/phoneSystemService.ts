@@ -37,9 +37,14 @@ export const phoneSystemService: SystemService = {
   },
 
   subscribeToLinks(listener) {
+    // The module keeps the latest URL, which a later subscription would otherwise open again.
+    function consumeUrl(url: string) {
+      Linking.clearInitialURL();
+      listener(url);
+    }
     const launchUrl = Linking.getLinkingURL();
-    if (launchUrl) listener(launchUrl);
-    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    if (launchUrl) consumeUrl(launchUrl);
+    const subscription = Linking.addEventListener('url', ({ url }) => consumeUrl(url));
     return () => subscription.remove();
   },
 

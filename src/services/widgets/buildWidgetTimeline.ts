@@ -7,7 +7,7 @@ import type { WidgetTimelineEntry } from './WidgetService';
 import type { LocaleSettings } from '../system/SystemService';
 
 /** WidgetKit renders every entry in advance, in an extension with about 30 MB of memory. */
-const MAX_ENTRY_COUNT = 150;
+const MAX_STATE_COUNT = 150;
 const MAX_TIMELINE_BYTES = 200_000;
 
 /** Returns the widget's entries from nowMs on. The last one asks the user to open the app. */
@@ -17,7 +17,7 @@ export function buildWidgetTimeline(
   locale: LocaleSettings,
   readAtMs = nowMs,
 ): WidgetTimelineEntry[] {
-  const { periods, expiryMs } = buildWidgetSchedule(snapshot, nowMs, MAX_ENTRY_COUNT - 1);
+  const { periods, expiryMs } = buildWidgetSchedule(snapshot, nowMs, MAX_STATE_COUNT - 1);
   const formatter = createPropsFormatter(snapshot, readAtMs, locale);
   const expiredEntry = { timestampMs: expiryMs, props: formatter.formatExpiredProps() };
 

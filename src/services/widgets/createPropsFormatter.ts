@@ -1,8 +1,10 @@
 import { memoize } from 'es-toolkit';
 
+import { getHubProblem } from '@/domain/home/getHubProblem';
 import type { HomeSnapshot } from '@/domain/home/types';
 import { getEpochDay, getUtcOffsetMinutes } from '@/domain/time/localTime';
 import { hasCoordinates } from '@/domain/time/solar';
+import { hasSolarTrigger } from '@/domain/timeline/dependsOnSun';
 import type { WidgetPeriod } from '@/domain/widgets/buildWidgetSchedule';
 import { formatTimeZone } from '@/formatting/formatTimeZone';
 import { formatWidgetDate, formatWidgetTime } from '@/formatting/formatWidgetTime';
@@ -26,17 +28,13 @@ export function formatMessage(kind: WidgetMessage['kind']): WidgetMessage {
 function omitsSolarEntries({ home, automations }: HomeSnapshot): boolean {
   return (
     !hasCoordinates(home) &&
-    automations.some(
-      ({ isEnabled, triggers }) => isEnabled && triggers.some(({ type }) => type === 'solar'),
-    )
+    automations.some((automation) => automation.isEnabled && hasSolarTrigger(automation))
   );
 }
 
 function formatWarning(snapshot: HomeSnapshot): string | undefined {
-  const { hubState } = snapshot.home;
-  if (hubState === 'disconnected' || hubState === 'notAvailable') {
-    return t(`widgets.warning.${hubState}`);
-  }
+  const hubProblem = getHubProblem(snapshot.home);
+  if (hubProblem) return t(`widgets.warning.${hubProblem}`);
   return omitsSolarEntries(snapshot) ? t('widgets.warning.locationUnknown') : undefined;
 }
 

@@ -13,8 +13,6 @@ import type { HomeStates, PlanServices, SyncState } from './types';
 
 type PlanData = { plans: FloorPlan[]; syncState: SyncState };
 
-export type PlanState = ReturnType<typeof createPlanState>;
-
 /** Holds the floor plans of every home, and starts syncing them. */
 export function createPlanState(services: PlanServices, homeStates: HomeStates) {
   const { planImages, storage, system } = services;
