@@ -6,8 +6,6 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
-  '@gorhom',
-  'uniwind',
   'dayjs/esm',
   'suncalc',
 ];
@@ -28,10 +26,7 @@ module.exports = {
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/emptyModule.ts',
     '^@/(.*)$': '<rootDir>/src/$1',
-    // Metro resolves these packages to their sources, where Babel compiles their worklets.
-    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+    // Metro resolves this package to its sources, where Babel compiles its worklets.
     '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
 };

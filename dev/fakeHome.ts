@@ -14,8 +14,6 @@ import { attempt, delay } from 'es-toolkit';
 import { createFakeAccessories, createHomeKitError } from './createFakeAccessories';
 import { type Device, getCharacteristicId } from './fixtures/accessories';
 
-export type FakeHome = ReturnType<typeof createFakeHome>;
-
 /** Returns the real gateway over an in-memory HomeKit module, and the switches of that module. */
 export function createFakeHome(initialHomes: HomeKitHome[]) {
   const { emitEvent, addListener } = createEmitter<HomeKitChange>();

@@ -12,8 +12,6 @@ type Behavior = {
   launchUrl?: string;
 };
 
-export type FakeSystem = ReturnType<typeof createFakeSystem>;
-
 export function createFakeSystem() {
   const foregroundEvents = createEmitter();
   const linkEvents = createEmitter<string>();

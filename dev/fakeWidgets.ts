@@ -4,8 +4,6 @@ import type {
   WidgetTimelineEntry,
 } from '@/services/widgets/WidgetService';
 
-export type FakeWidgets = ReturnType<typeof createFakeWidgets>;
-
 export function createFakeWidgets() {
   let storedEntries: WidgetTimelineEntry[] = [];
 

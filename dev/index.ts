@@ -1,4 +1,4 @@
-import './browser/hiddenScreens.css';
+import './browser/matchPhone.css';
 
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';

@@ -8,9 +8,7 @@ const BUNDLED_FILE_PATTERN = /^(blob:|data:|http:\/\/localhost:\d+\/(\?|_expo\/|
 test.use({ viewport: { width: 320, height: 568 } });
 
 function findSmallControls(page) {
-  const [first, ...others] = ['button', 'switch', 'radio', 'tab'].map((role) =>
-    page.getByRole(role),
-  );
+  const [first, ...others] = ['button', 'switch', 'radio'].map((role) => page.getByRole(role));
   return others
     .reduce((union, locator) => union.or(locator), first)
     .evaluateAll(

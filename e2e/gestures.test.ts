@@ -17,7 +17,7 @@ test('the control panel changes the running app', async ({ page }) => {
   await page.setViewportSize({ width: 1280, height: 900 });
   await page.goto('/?skipGate');
   const app = page.frameLocator('iframe');
-  await app.getByRole('tablist').waitFor();
+  await findButton(app, 'Timeline').waitFor();
 
   await page.getByLabel('Fairy lights unreachable').check();
 
@@ -43,7 +43,7 @@ test('a swipe with a mouse does not open the row', async ({ page }) => {
   await page.mouse.up();
 
   await page.getByRole('alert').waitFor();
-  await expect(page.getByRole('tablist')).toBeVisible();
+  await expect(findButton(page, 'Timeline')).toBeVisible();
 });
 
 test('a tap on the chart scrolls to that time', async ({ page }) => {

@@ -75,6 +75,17 @@ export const SCENARIOS = {
   'timeline-pending': { parameters: 'slow=1', steps: [createPressStep(/^Run now/)], text: 'Today' },
   'timeline-untimed': { steps: [(page) => scrollList(page, 9_000)], text: 'Not time-based' },
   'timeline-notices': { parameters: 'hub=disconnected&timeZone=Asia/Tokyo', text: 'Times are in' },
+  'timeline-reload-failed': {
+    steps: [
+      (page) => page.getByText('Today').waitFor(),
+      (page) =>
+        page.evaluate(() => {
+          standIns.home.behavior.failsToLoad = true;
+          standIns.system.enterForeground();
+        }),
+    ],
+    text: 'may be out of date',
+  },
   'timeline-empty': { steps: [openCottage], text: 'Nothing scheduled' },
   'timeline-long-names': {
     parameters: EDGE_CASES,
@@ -225,6 +236,14 @@ export const SCENARIOS = {
     parameters: PROBLEMS,
     steps: [addFurnishedPlan, createPressStep('Back')],
     text: '5 devices',
+  },
+  'plans-account-changed': {
+    steps: [
+      addSamplePlan,
+      createPressStep('Back'),
+      (page) => page.evaluate(() => standIns.iCloud.setAccount('second')),
+    ],
+    text: 'Your iCloud account has changed',
   },
   'plans-delete': {
     steps: [addSamplePlan, createPressStep('Back', /^More for/, 'Delete plan')],

@@ -17,7 +17,7 @@ export async function pressButtons(page, ...names) {
 }
 
 export function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
+  return findButton(page, name).click();
 }
 
 export async function searchDevices(page, query) {

@@ -1,8 +1,8 @@
-import { pressButton, pressControl, renderApp } from './renderApp';
+import { pressButton, renderApp } from './renderApp';
 
 export async function renderTab(tabName, options) {
   const standIns = await renderApp(options);
-  await pressControl('tab', tabName);
+  await pressButton(tabName);
   return standIns;
 }
 

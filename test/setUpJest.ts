@@ -11,8 +11,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 393, height: 60 }),
 }));
 
-// The test renderer has no native views, and the sheet warns when its scroll view has no handle.
-jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  BottomSheetModal: jest.requireActual('./FakeBottomSheetModal').FakeBottomSheetModal,
+  BottomSheetModalProvider: ({ children }) => children,
+  BottomSheetScrollView: ({ children }) => children,
+}));
 
 // Metro compiles global.css, so under jest its variables have no values.
 jest.mock('uniwind', () => {

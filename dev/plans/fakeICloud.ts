@@ -11,8 +11,6 @@ const LATENCY_MS = 50;
 
 export const DEFAULT_ACCOUNT_ID = 'first account';
 
-export type FakeICloud = ReturnType<typeof createFakeICloud>;
-
 /** In-memory iCloud servers. For each key they keep the value that arrives last. */
 export function createFakeICloud() {
   const devices: FakeICloudDevice[] = [];

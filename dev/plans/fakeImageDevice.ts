@@ -17,8 +17,6 @@ export type FakeFile = Size & {
 /** `pickedFile` is what every picker returns; undefined means that the user cancels. */
 type Behavior = { pickedFile: FakeFile | undefined; allowsCamera: boolean; storageUri: string };
 
-export type FakeImageDevice = ReturnType<typeof createFakeImageDevice>;
-
 /** An image device whose files are descriptions in the map `files`, by URI. */
 export function createFakeImageDevice() {
   const files = new Map<string, FakeFile>();

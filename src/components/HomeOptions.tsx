@@ -1,4 +1,7 @@
-import { useHomeState } from '@/state/hooks';
+import { compact } from 'es-toolkit';
+
+import { useHomeState, useSettings } from '@/state/hooks';
+import { t } from '@/translations';
 
 import { IconWell } from './ui/IconWell';
 import { Row, RowText } from './ui/Row';
@@ -8,9 +11,10 @@ type Props = { selectedHomeId: string | undefined; onSelect(homeId: string): voi
 
 export function HomeOptions({ selectedHomeId, onSelect }: Props) {
   const homes = useHomeState((state) => state.homes);
+  const locationsByHomeId = useSettings((settings) => settings.locationsByHomeId);
   return (
     <RowCard>
-      {homes.map(({ id, name }) => {
+      {homes.map(({ id, name, isPrimary }) => {
         const isSelected = id === selectedHomeId;
         return (
           <Row
@@ -21,7 +25,13 @@ export function HomeOptions({ selectedHomeId, onSelect }: Props) {
             indicator={isSelected ? 'check' : undefined}
             onPress={() => onSelect(id)}
           >
-            <RowText title={name} />
+            <RowText
+              title={name}
+              detail={compact([
+                isPrimary && t('common.primaryHome'),
+                locationsByHomeId[id]?.label,
+              ]).join(' · ')}
+            />
           </Row>
         );
       })}

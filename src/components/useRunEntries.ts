@@ -23,14 +23,16 @@ export function useRunEntries() {
     const title = endpoint
       ? t('commands.change', { name, target: formatTarget(entry, options) })
       : t('commands.ranAll', { name, count: entries.length });
-    const hasDuration = getHomeIndex(snapshot).automations.get(entry.automationId)?.durationSeconds;
+    const durationSeconds = getHomeIndex(snapshot).automations.get(
+      entry.automationId,
+    )?.durationSeconds;
     const time = formatTime(entry.timestampMs, options);
 
     void runCommand(
       { id: commandId, actions: selectWrites(entries.flatMap(({ actions }) => actions)) },
       {
         subject: name,
-        successToast: hasDuration
+        successToast: durationSeconds
           ? { kind: 'info', title, message: t('commands.noTimer') }
           : { kind: 'success', title, message: t('commands.stillScheduled', { time }) },
       },

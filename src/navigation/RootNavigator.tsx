@@ -26,6 +26,9 @@ import { useTimelineLinks } from './useTimelineLinks';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+/** For screens with horizontal drags, which the full-screen back swipe of iOS 26 would take over. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 export function RootNavigator() {
   const snapshot = useHomeState((state) => state.snapshot);
   const navigationRef = useNavigationContainerRef<StackParamList>();
@@ -43,10 +46,14 @@ export function RootNavigator() {
         <BottomSheetModalProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
+            <Stack.Screen
+              name="DeviceDetail"
+              component={DeviceDetailScreen}
+              options={EDGE_SWIPE_ONLY}
+            />
             <Stack.Screen name="NewPlan" component={NewPlanScreen} />
             <Stack.Screen name="RenamePlan" component={RenamePlanScreen} />
-            <Stack.Screen name="Plan" component={PlanScreen} />
+            <Stack.Screen name="Plan" component={PlanScreen} options={EDGE_SWIPE_ONLY} />
             <Stack.Screen name="RelinkMarker" component={RelinkMarkerScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="WidgetHome" component={WidgetHomeScreen} />

@@ -5,7 +5,12 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { SCREEN_MARGIN, TAB_BAR_HEIGHT, useTabBarOffset } from '@/components/ui/layout';
+import {
+  SCREEN_MARGIN,
+  TAB_BAR_HEIGHT,
+  useIsCompact,
+  useTabBarOffset,
+} from '@/components/ui/layout';
 import { MOTION_TIMING } from '@/components/ui/motion';
 import { Text } from '@/components/ui/Text';
 import type { TabParamList } from '@/routes';
@@ -34,6 +39,7 @@ function TabBarBackground() {
 }
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const isCompact = useIsCompact();
   const bottom = useTabBarOffset();
   const availableWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + BAR_PADDING);
   const tabWidth = Math.min(MAX_TAB_WIDTH, availableWidth / state.routes.length);
@@ -45,7 +51,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   return (
     <View pointerEvents="box-none" className="absolute inset-x-0 items-center" style={{ bottom }}>
       <View
-        role="tablist"
+        // iOS has no traits for the roles "tablist" and "tab"; it announces a tab bar's buttons as tabs.
+        accessibilityRole="tabbar"
         className="flex-row rounded-full shadow-floating"
         style={{ height: TAB_BAR_HEIGHT, padding: BAR_PADDING }}
       >
@@ -61,7 +68,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           return (
             <Pressable
               key={route.key}
-              role="tab"
+              role="button"
               aria-selected={isSelected}
               onPress={() => {
                 navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -72,7 +79,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             >
               <Icon name={TAB_ICONS[name]} size={24} color={color} />
               <Text
-                size="caption"
+                size={isCompact ? 'micro' : 'caption'}
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={color}
                 maxFontSizeMultiplier={1.1}

@@ -10,7 +10,7 @@ import {
   switchOff,
   switchOn,
 } from '../../dev/fixtures/triggers';
-import { advanceTime, pressButton, pressControl, renderApp } from '../renderApp';
+import { advanceTime, pressButton, renderApp } from '../renderApp';
 
 const lamp = createLight('Lamp', { power: true });
 const bedtime = createTimeTrigger('Bedtime', '22:30', switchOff(lamp), {
@@ -27,7 +27,7 @@ test('Permission denied', async () => {
 
   expect(screen.getByText(/Lampcast needs it to show what your home will do next/)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Open Settings' })).toBeVisible();
-  expect(screen.queryAllByRole('tab')).toEqual([]);
+  expect(screen.queryAllByRole('button', { name: 'Timeline' })).toEqual([]);
 });
 
 test('Weekday timer', async () => {
@@ -75,10 +75,10 @@ test('Run now', async () => {
 
 test('Automation toggle', async () => {
   await renderApp({ accessories: [lamp], triggers: [bedtime] });
-  await pressControl('tab', 'Automations');
+  await pressButton('Automations');
 
   await pressControl('switch', 'Bedtime');
 
-  await pressControl('tab', 'Timeline');
+  await pressButton('Timeline');
   expect(screen.getByText('Nothing scheduled in the next 48 hours')).toBeVisible();
 });

@@ -8,7 +8,7 @@ import {
   switchOn,
 } from '../../dev/fixtures/triggers';
 import { renderTab } from '../navigation';
-import { pressControl } from '../renderApp';
+import { pressButton, pressControl } from '../renderApp';
 
 const lamp = createLight('Lamp');
 const triggers = [
@@ -86,8 +86,8 @@ test('a switched-off row sorts last on the next visit', async () => {
   await renderAutomations();
   await pressControl('switch', 'Night');
 
-  await pressControl('tab', 'Timeline');
-  await pressControl('tab', 'Automations');
+  await pressButton('Timeline');
+  await pressButton('Automations');
 
   expect(getListedNames().at(-1)).toBe('Night');
 });

@@ -19,7 +19,7 @@ const homes = [mapleHouse, cottage];
 
 async function chooseHome(name) {
   await pressButton(/change home/);
-  await pressControl('radio', name);
+  await pressControl('radio', new RegExp(name));
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -20,7 +20,7 @@ test('the primary home opens first', async () => {
 test('the last chosen home opens after a relaunch', async () => {
   const { storage } = await renderApp({ homes });
   await pressButton(/change home/);
-  await pressControl('radio', 'Cottage');
+  await pressControl('radio', /Cottage/);
   screen.unmount();
 
   await renderApp({ homes, storage });

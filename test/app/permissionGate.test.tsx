@@ -4,7 +4,7 @@ import { createHome } from '../../dev/fixtures/homes';
 import { pressButton, renderApp, runAndSettle } from '../renderApp';
 
 function queryTimelineTab() {
-  return screen.queryByRole('tab', { name: 'Timeline' });
+  return screen.queryByRole('button', { name: 'Timeline' });
 }
 
 test('does not cause the system prompt before the button is pressed', async () => {

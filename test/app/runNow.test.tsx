@@ -135,6 +135,7 @@ test('reports a lock that accepts the write and stays jammed', async () => {
   await renderEvening(createActions(jammedLock, { lock: 1 }));
 
   await pressButton('Run now: Back door, Lock');
+  await advanceTime(4_000);
 
   expect(screen.getByText(/The lock could not finish moving/)).toBeVisible();
 });

@@ -16,7 +16,7 @@ import {
 } from '../../dev/fixtures/triggers';
 import { swipeRow } from '../gestures';
 import { addPlanWithMarkers } from '../plans/planSteps';
-import { pressButton, pressControl, renderApp } from '../renderApp';
+import { pressButton, renderApp } from '../renderApp';
 
 const lamp = createLight('Lamp');
 const lock = createLock('Front door');
@@ -38,7 +38,7 @@ function renderWithActions(actions) {
 }
 
 async function pressInDevices(...buttonNames) {
-  await pressControl('tab', 'Devices');
+  await pressButton('Devices');
   for (const name of buttonNames) await pressButton(name);
 }
 

@@ -21,7 +21,7 @@ const homes = [
 async function chooseWidgetHome(name) {
   await pressButton('Settings');
   await pressButton(/Widget home/);
-  await pressControl('radio', name);
+  await pressControl('radio', new RegExp(name));
 }
 
 test('the widget follows the widget home while another home is on screen', async () => {
@@ -51,7 +51,7 @@ test('a widget tap opens its home from a cold start', async () => {
 
 test('a widget tap opens the Timeline of its home from another screen', async () => {
   const { fakeSystem } = await renderApp({ homes });
-  await pressControl('tab', 'Devices');
+  await pressButton('Devices');
   await pressButton('Settings');
 
   await runAndSettle(() => fakeSystem.openLink(COTTAGE_URL));

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fireGesture } from '../gestures';
-import { pressButton, pressControl, runAndSettle } from '../renderApp';
+import { pressButton, runAndSettle } from '../renderApp';
 
 /** Beside the side list, this stage shows the fake 2000 × 1000 photo at 200 × 100. */
 const STAGE_LAYOUT = { x: 0, y: 0, width: 296, height: 100 };
@@ -15,7 +15,7 @@ export function layOutPlan() {
 }
 
 export async function choosePlanSource(sourceName) {
-  await pressControl('tab', 'Plans');
+  await pressButton('Plans');
   await pressButton('Add plan');
   await pressButton(sourceName);
 }

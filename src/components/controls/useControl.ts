@@ -1,7 +1,7 @@
 import { createValueActions } from '@/domain/commands/controlActions';
 import type { Action } from '@/domain/home/automationTypes';
 import type { CharacteristicName, CharacteristicValue } from '@/domain/home/characteristics';
-import { getValue, isNotResponding } from '@/domain/home/liveValues';
+import { getValue, isResponding } from '@/domain/home/liveValues';
 import type { Endpoint } from '@/domain/home/types';
 import { useAppState, useCommandState, useLiveState } from '@/state/hooks';
 
@@ -9,7 +9,7 @@ import { useRunCommand } from '../useRunCommand';
 
 /**
  * Binds a control to one characteristic. `value` is the requested value while a write is pending,
- * the device's value otherwise, and undefined while the device does not respond.
+ * the device's value otherwise, and undefined until the device has responded.
  */
 export function useControl(endpoint: Endpoint, name: CharacteristicName) {
   const { system } = useAppState();
@@ -19,7 +19,7 @@ export function useControl(endpoint: Endpoint, name: CharacteristicName) {
     ({ unsettledActions }) => unsettledActions[characteristicId]?.value,
   );
   const liveValue = useLiveState((live) =>
-    isNotResponding(endpoint.accessoryId, live) ? undefined : getValue(endpoint, name, live.values),
+    isResponding(endpoint.accessoryId, live) ? getValue(endpoint, name, live.values) : undefined,
   );
 
   function sendActions(actions: Action[]) {

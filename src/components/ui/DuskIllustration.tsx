@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { useId } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, {
@@ -15,7 +16,9 @@ import { usePalette } from './palette';
 
 const VIEW_WIDTH = 300;
 const VIEW_HEIGHT = 230;
-const MAX_WINDOW_HEIGHT_SHARE = 0.27;
+const MIN_HEIGHT = 108;
+/** The part of the window that is left for the text and the buttons around the picture. */
+const RESERVED_HEIGHT = 510;
 
 /** x, y and radius. */
 const STARS = [
@@ -38,12 +41,12 @@ type Props = {
 export function DuskIllustration({ scene, badgeIcon }: Props) {
   const id = useId();
   const palette = usePalette();
-  const height = Math.min(VIEW_HEIGHT, useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE);
+  const height = clamp(useWindowDimensions().height - RESERVED_HEIGHT, MIN_HEIGHT, VIEW_HEIGHT);
   const width = (height * VIEW_WIDTH) / VIEW_HEIGHT;
   const isEvening = scene === 'evening';
   return (
     <View aria-hidden className="items-center">
-      <View className="overflow-hidden rounded-[34px]">
+      <View className="overflow-hidden" style={{ borderRadius: height * 0.15 }}>
         <Svg width={width} height={height} viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}>
           <Defs>
             <LinearGradient id={`${id}-sky`} x1={0} y1={0} x2={0} y2={1}>

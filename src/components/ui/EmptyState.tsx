@@ -15,7 +15,7 @@ export function EmptyState({ illustration, title, message, children }: PropsWith
       <Text role="heading" size="headline" weight="bold" className="mt-5 max-w-[260px] text-center">
         {title}
       </Text>
-      <Text color="muted" className="mt-2 max-w-[310px] text-center">
+      <Text color="muted" className="mt-2 max-w-[288px] text-center">
         {message}
       </Text>
       {children ? <View className="mt-3 items-center">{children}</View> : null}

@@ -28,7 +28,7 @@ export function MessageScreen({
             role="heading"
             size={isCompact ? 'headline' : 'title'}
             weight="bold"
-            className="mt-6 max-w-[320px] self-center text-center"
+            className={`mt-5 self-center text-center ${isCompact ? 'max-w-[230px]' : 'max-w-[320px]'}`}
           >
             {title}
           </Text>

@@ -24,7 +24,7 @@ export function SearchField({ value, placeholder, onChangeText }: Props) {
         autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={2}
-        className="min-h-11 min-w-0 flex-1 px-2 font-regular text-[16px] text-ink outline-none"
+        className="min-h-11 min-w-0 flex-1 px-2 font-regular text-[16px] text-ink"
       />
       {value !== '' && (
         <Pressable

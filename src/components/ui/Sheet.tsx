@@ -1,6 +1,7 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -37,6 +38,20 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
+/** Keeps VoiceOver inside the sheet. */
+function Container({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" className="absolute inset-0">
+      {children}
+    </View>
+  );
+}
+
+/** The default background is a VoiceOver element that does nothing. */
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View pointerEvents="none" style={style} />;
+}
+
 type Props = { ref: SheetRef; title?: string; onDismiss?(): void };
 
 export function Sheet({ ref, title, onDismiss, children }: PropsWithChildren<Props>) {
@@ -53,7 +68,9 @@ export function Sheet({ ref, title, onDismiss, children }: PropsWithChildren<Pro
       animationConfigs={MOTION_TIMING}
       topInset={top + SCREEN_MARGIN}
       keyboardBlurBehavior="restore"
+      containerComponent={Container}
       backdropComponent={Backdrop}
+      backgroundComponent={Background}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
       backgroundStyle={{ backgroundColor: palette.sheet, borderRadius: SHEET_RADIUS }}
       handleIndicatorStyle={{ backgroundColor: palette.muted, opacity: 0.4, width: 36 }}

@@ -16,6 +16,7 @@ const getTextClasses = tv({
       detail: 'text-[13px] leading-[18px]',
       chip: 'text-[12px] leading-[16px]',
       caption: 'text-[11px] leading-[14px]',
+      micro: 'text-[10px] leading-[12px] tracking-[-0.2px]',
     },
     weight: {
       regular: 'font-regular',

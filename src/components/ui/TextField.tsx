@@ -1,4 +1,5 @@
-import { TextInput, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, TextInput, View } from 'react-native';
 import { cx } from 'tailwind-variants/lite';
 
 import { usePalette } from './palette';
@@ -15,6 +16,9 @@ type Props = {
 
 export function TextField({ label, value, maxLength, error, onChangeText, onSubmit }: Props) {
   const palette = usePalette();
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
   return (
     <View className="gap-1.5">
       <Text size="detail" weight="semibold" className="px-1">
@@ -32,7 +36,7 @@ export function TextField({ label, value, maxLength, error, onChangeText, onSubm
         enterKeyHint="done"
         maxFontSizeMultiplier={2}
         className={cx(
-          'min-h-[52px] rounded-2xl border-2 bg-card px-3.5 font-medium text-[17px] text-ink outline-none',
+          'min-h-[52px] rounded-2xl border-2 bg-card px-3.5 font-medium text-[17px] text-ink',
           error ? 'border-error' : 'border-card focus:border-switch',
         )}
       />

@@ -3,6 +3,7 @@ import { useDeferredValue, useState } from 'react';
 
 import { TabHeader } from '@/components/TabHeader';
 import { Column } from '@/components/ui/Column';
+import { useIsCompact } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import type { TabParamList } from '@/routes';
@@ -11,6 +12,7 @@ import { t } from '@/translations';
 import { DeviceList } from './components/DeviceList';
 
 export function DevicesScreen({ route }: BottomTabScreenProps<TabParamList, 'Devices'>) {
+  const isCompact = useIsCompact();
   const [text, setText] = useState('');
   const [filter, setFilter] = useState(route.params?.filter ?? 'all');
   // The field shows each keystroke at once, and the results follow in an interruptible render.
@@ -28,7 +30,11 @@ export function DevicesScreen({ route }: BottomTabScreenProps<TabParamList, 'Dev
     <Screen>
       <TabHeader title={t('common.tab.Devices')} />
       <Column className="pt-1">
-        <SearchField value={text} onChangeText={setText} placeholder={t('devices.search')} />
+        <SearchField
+          value={text}
+          onChangeText={setText}
+          placeholder={t(isCompact ? 'devices.searchShort' : 'devices.search')}
+        />
       </Column>
       <DeviceList query={query} filter={filter} onSelectFilter={setFilter} />
     </Screen>

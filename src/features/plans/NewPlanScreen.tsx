@@ -13,7 +13,8 @@ import { t } from '@/translations';
 import { PlanNameForm } from './components/PlanNameForm';
 import { PlanPicture, PlanProgress } from './components/PlanPicture';
 import { SAMPLE_PLANS } from './drawings/samplePlans';
-import { useReportFailure } from './usePlan';
+import { formatPlanFailure } from './formatPlanFailure';
+import { useReportFailure } from './useReportFailure';
 
 /** Imports file while the screen is open. Leaving the screen deletes whatever was not stored. */
 function useImportedImage(file: PickedFile | undefined) {
@@ -53,8 +54,7 @@ export function NewPlanScreen({ route: { params }, navigation }: StackScreenProp
       <MissingContentScreen
         header={t('plans.new')}
         icon="image-off-outline"
-        title={t(`plans.failure.${failure}.title`)}
-        message={t(`plans.failure.${failure}.message`)}
+        {...formatPlanFailure(failure)}
       />
     );
   }

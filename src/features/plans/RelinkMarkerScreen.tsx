@@ -15,7 +15,8 @@ import type { StackScreenProps } from '@/routes';
 import { useAppState } from '@/state/hooks';
 import { t } from '@/translations';
 
-import { usePlan, useReportFailure } from './usePlan';
+import { usePlan } from './usePlan';
+import { useReportFailure } from './useReportFailure';
 import { useUnplacedDevices } from './useUnplacedDevices';
 
 export function RelinkMarkerScreen({ route, navigation }: StackScreenProps<'RelinkMarker'>) {

@@ -5,7 +5,8 @@ import { t } from '@/translations';
 import { MissingPlanScreen } from './components/MissingPlanScreen';
 import { PlanNameForm } from './components/PlanNameForm';
 import { PlanPicture } from './components/PlanPicture';
-import { usePlan, useReportFailure } from './usePlan';
+import { usePlan } from './usePlan';
+import { useReportFailure } from './useReportFailure';
 
 export function RenamePlanScreen({ route, navigation }: StackScreenProps<'RenamePlan'>) {
   const { planId } = route.params;

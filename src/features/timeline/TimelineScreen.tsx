@@ -18,7 +18,6 @@ import { EmptyTimeline } from './components/EmptyTimeline';
 import { SummaryCard } from './components/SummaryCard';
 import { TimelineBanners } from './components/TimelineBanners';
 import { TimelineItemView } from './components/TimelineItemView';
-import { useExpiryAnimation } from './useExpiryAnimation';
 
 /** Leaves room for the sticky day header above a card that is scrolled to. */
 const STICKY_HEADER_HEIGHT = 36;
@@ -32,7 +31,6 @@ export function TimelineScreen() {
   const [listTop, setListTop] = useState(0);
   const [expandedTimestamps, setExpandedTimestamps] = useState<number[]>([]);
   useScrollToTop(listRef);
-  useExpiryAnimation(listRef);
 
   const items = useMemo(
     () => buildTimelineItems(timeline, home.timeZone, expandedTimestamps),

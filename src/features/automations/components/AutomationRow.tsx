@@ -10,6 +10,7 @@ import type { AutomationItem } from '@/domain/automations/sortAutomations';
 import type { Automation } from '@/domain/home/automationTypes';
 import type { HomeLocation } from '@/domain/home/types';
 import { hasCoordinates } from '@/domain/time/solar';
+import { hasSolarTrigger } from '@/domain/timeline/dependsOnSun';
 import { findNextRun } from '@/domain/timeline/findNextRun';
 import { isTimedTrigger } from '@/domain/timeline/isTimedTrigger';
 import { formatErrorCode } from '@/formatting/formatFailure';
@@ -26,8 +27,7 @@ import { t } from '@/translations';
 
 function getNoRunReason({ isEnabled, triggers }: Automation, location: HomeLocation) {
   if (!isEnabled) return 'disabled';
-  if (!hasCoordinates(location) && triggers.some(({ type }) => type === 'solar'))
-    return 'locationUnknown';
+  if (!hasCoordinates(location) && hasSolarTrigger({ triggers })) return 'locationUnknown';
   return triggers.some(isTimedTrigger) ? 'noneDue' : 'untimed';
 }
 

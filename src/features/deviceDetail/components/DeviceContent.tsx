@@ -1,8 +1,7 @@
-import { compact, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 
 import { EndpointControls } from '@/components/controls/EndpointControls';
 import { ProblemBanner } from '@/components/ProblemBanner';
-import { Text } from '@/components/ui/Text';
 import { UpcomingEntries } from '@/components/UpcomingEntries';
 import { getCategory } from '@/domain/home/endpointKinds';
 import { getAccessoryEndpoints } from '@/domain/home/getHomeIndex';
@@ -10,6 +9,7 @@ import { isNotResponding } from '@/domain/home/liveValues';
 import type { Accessory, Endpoint } from '@/domain/home/types';
 import { useLiveState, useSnapshot } from '@/state/hooks';
 
+import { AboutCard } from './AboutCard';
 import { BatteryLine } from './BatteryLine';
 import { ButtonPresses } from './ButtonPresses';
 import { BridgeHero, EndpointHero } from './EndpointHero';
@@ -49,9 +49,7 @@ export function DeviceContent({ accessory, endpoint }: Props) {
       <OtherEndpoints
         endpoints={otherEndpoints.filter((other) => other !== endpoint && other.kind !== 'other')}
       />
-      <Text size="detail" color="muted" className="pt-1 text-center">
-        {compact([accessory.manufacturer, accessory.model]).join(' · ')}
-      </Text>
+      <AboutCard accessory={accessory} kind={endpoint?.kind} />
     </>
   );
 }

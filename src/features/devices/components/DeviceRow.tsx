@@ -10,6 +10,7 @@ import { useOpenDevice } from '@/components/useOpenDevice';
 import type { DeviceItem } from '@/domain/devices/types';
 import { getCategory, isSwitchable } from '@/domain/home/endpointKinds';
 import { getAccessoryEndpoints } from '@/domain/home/getHomeIndex';
+import { isResponding } from '@/domain/home/liveValues';
 import { useLiveState, useSnapshot } from '@/state/hooks';
 
 import { ButtonSummary } from './ButtonSummary';
@@ -19,9 +20,7 @@ export function DeviceRow({ item, query }: { item: DeviceItem; query: string }) 
   const { accessory, endpoints } = item;
   const snapshot = useSnapshot();
   const openDevice = useOpenDevice();
-  const isResponding = useLiveState(
-    ({ connections }) => connections.get(accessory.id) === 'responding',
-  );
+  const hasResponded = useLiveState((live) => isResponding(accessory.id, live));
   const [endpoint] = endpoints;
   if (!endpoint) return null;
 
@@ -33,7 +32,7 @@ export function DeviceRow({ item, query }: { item: DeviceItem; query: string }) 
   ]).join(' · ');
 
   // Until the accessory responds, all of its endpoints have the same status.
-  const statusEndpoints = isResponding ? endpoints : [endpoint];
+  const statusEndpoints = hasResponded ? endpoints : [endpoint];
 
   return (
     <Row
@@ -45,7 +44,7 @@ export function DeviceRow({ item, query }: { item: DeviceItem; query: string }) 
       <ItemName item={item} query={query} />
       <RowLine>
         <ItemDetail item={item} query={query} text={context} />
-        {isResponding && getCategory(endpoint.kind) === 'button' ? (
+        {hasResponded && getCategory(endpoint.kind) === 'button' ? (
           <ButtonSummary buttons={endpoints} />
         ) : (
           statusEndpoints.map((statusEndpoint, index) => (

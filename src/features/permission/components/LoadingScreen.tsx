@@ -16,10 +16,10 @@ export function LoadingScreen() {
             <View className="h-6 w-36 rounded-full bg-glass" />
           </View>
           <Card className="gap-3 p-4">
-            <View className="h-3.5 w-28 rounded-full bg-fill" />
-            <View className="h-7 w-40 rounded-full bg-fill" />
-            <View className="h-[68px] rounded-[14px] bg-fill" />
-            <View className="h-2.5 w-10 rounded-full bg-fill" />
+            <View className="h-3.5 w-28 rounded-full bg-track" />
+            <View className="h-7 w-40 rounded-full bg-track" />
+            <View className="h-[68px] rounded-[14px] bg-track" />
+            <View className="h-2.5 w-10 rounded-full bg-track" />
           </Card>
           <View className="mt-2 ml-1 h-4 w-28 rounded-full bg-glass" />
           <SkeletonCard rowCount={2} />

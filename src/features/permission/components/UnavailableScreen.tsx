@@ -1,8 +1,9 @@
+import { HomeOptions } from '@/components/HomeOptions';
 import { OpenHomeAppButton } from '@/components/OpenHomeAppButton';
 import { Button } from '@/components/ui/Button';
 import { DuskIllustration } from '@/components/ui/DuskIllustration';
 import { MessageScreen } from '@/components/ui/MessageScreen';
-import { useAppState } from '@/state/hooks';
+import { useAppState, useHomeState } from '@/state/hooks';
 import { t } from '@/translations';
 
 const REASON_ICONS = {
@@ -32,12 +33,16 @@ function RecoveryActions({ reason }: Props) {
 }
 
 export function UnavailableScreen({ reason }: Props) {
+  const { home } = useAppState();
+  const homeCount = useHomeState(({ homes }) => homes.length);
   return (
     <MessageScreen
       illustration={<DuskIllustration scene="night" badgeIcon={REASON_ICONS[reason]} />}
       title={t(`permission.${reason}.title`)}
       message={t(`permission.${reason}.message`)}
       actions={<RecoveryActions reason={reason} />}
-    />
+    >
+      {homeCount > 1 && <HomeOptions selectedHomeId={undefined} onSelect={home.selectHome} />}
+    </MessageScreen>
   );
 }

@@ -5,7 +5,7 @@ import type { Marker } from '@/domain/plans/types';
 import { useAppState } from '@/state/hooks';
 import { t } from '@/translations';
 
-import { useReportFailure } from '../usePlan';
+import { useReportFailure } from '../useReportFailure';
 
 /** Asks before removing a marker without a device, since it may work on the user's other devices. */
 export function useMarkerRemoval() {

@@ -9,7 +9,7 @@ import type { FilePicker } from '@/services/planImages/ImageDevice';
 import { useAppState } from '@/state/hooks';
 import { t } from '@/translations';
 
-import { useReportFailure } from '../usePlan';
+import { useReportFailure } from '../useReportFailure';
 import { PlanPicture } from './PlanPicture';
 
 const SAMPLE_SOURCES = ['sampleHouse', 'sampleFlat'] as const;

@@ -14,7 +14,7 @@ import { useAppState, useSnapshot } from '@/state/hooks';
 import { t } from '@/translations';
 
 import { useMarkerCounts } from '../useMarkerCounts';
-import { useReportFailure } from '../usePlan';
+import { useReportFailure } from '../useReportFailure';
 import { EndpointMarkerDot } from './MarkerDot';
 import { PlanMenu } from './PlanMenu';
 import { PlanPicture } from './PlanPicture';
@@ -35,17 +35,17 @@ function PlanPreview({ plan: { source, image, width, height, markers } }: { plan
         image.status === 'downloading' ? 'bg-fill' : 'bg-white',
       )}
     >
-      <View
-        className="w-full"
-        style={{ aspectRatio: width / height, maxWidth: (MAX_PREVIEW_HEIGHT * width) / height }}
-      >
-        <PlanPicture source={source} image={image} />
-        {showsMarkers &&
-          markers.map(({ id, x, y, endpointId }) => (
-            <PositionedMarker key={id} x={x} y={y}>
-              <EndpointMarkerDot endpoint={findEndpoint(snapshot, endpointId)} />
-            </PositionedMarker>
-          ))}
+      <View className="w-full" style={{ maxWidth: (MAX_PREVIEW_HEIGHT * width) / height }}>
+        {/* Yoga would apply an aspect ratio on the parent before its maximum width. */}
+        <View style={{ aspectRatio: width / height }}>
+          <PlanPicture source={source} image={image} />
+          {showsMarkers &&
+            markers.map(({ id, x, y, endpointId }) => (
+              <PositionedMarker key={id} x={x} y={y}>
+                <EndpointMarkerDot endpoint={findEndpoint(snapshot, endpointId)} />
+              </PositionedMarker>
+            ))}
+        </View>
       </View>
     </View>
   );

@@ -11,7 +11,7 @@ import type { FloorPlan } from '@/domain/plans/types';
 import { useAppState } from '@/state/hooks';
 import { t } from '@/translations';
 
-import { useReportFailure } from '../usePlan';
+import { useReportFailure } from '../useReportFailure';
 
 export function PlanMenu({ plan: { id, name } }: { plan: FloorPlan }) {
   const navigation = useNavigation();

@@ -4,37 +4,18 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { cx } from 'tailwind-variants/lite';
 
 import { EndpointIcon } from '@/components/EndpointIcon';
-import { Column } from '@/components/ui/Column';
 import { KEYBOARD_SCROLL_PROPS } from '@/components/ui/ScrollColumn';
-import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import type { Endpoint } from '@/domain/home/types';
-import { isPlaceable } from '@/domain/plans/listPlaceableDevices';
 import type { FloorPlan } from '@/domain/plans/types';
-import { useSnapshot } from '@/state/hooks';
 import { t } from '@/translations';
 
 import { SIDE_LIST_WIDTH } from '../canvas/usePlanLayout';
 import { useUnplacedDevices } from '../useUnplacedDevices';
 import type { MarkerEditor } from './useMarkerEditor';
 
-const MIN_SEARCHABLE_COUNT = 10;
 /** A drag starts sideways, so that a vertical one scrolls the list. */
 const DRAG_ACTIVATION_OFFSET = -6;
-
-export function DeviceSearch({ editor }: { editor: MarkerEditor }) {
-  const { endpoints } = useSnapshot();
-  if (endpoints.filter(isPlaceable).length < MIN_SEARCHABLE_COUNT) return null;
-  return (
-    <Column>
-      <SearchField
-        value={editor.query}
-        onChangeText={editor.setQuery}
-        placeholder={t('plans.editor.search')}
-      />
-    </Column>
-  );
-}
 
 function DeviceTile({ endpoint, editor }: { endpoint: Endpoint; editor: MarkerEditor }) {
   const target = { endpointId: endpoint.id };

@@ -16,7 +16,7 @@ import { useAppState } from '@/state/hooks';
 
 import type { PlanLayout } from '../canvas/usePlanLayout';
 import { MARKER_SIZE } from '../components/MarkerDot';
-import { useReportFailure } from '../usePlan';
+import { useReportFailure } from '../useReportFailure';
 
 /** A marker, or a device of the side list that has none yet. */
 export type EditTarget = { markerId?: string; endpointId?: string };

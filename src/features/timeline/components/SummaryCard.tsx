@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { useIsCompact } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { formatEntrySource } from '@/formatting/formatEntrySource';
@@ -13,6 +14,7 @@ import { NotRespondingChip } from './NotRespondingChip';
 
 export function SummaryCard({ onSelectTime }: { onSelectTime(timestampMs: number): void }) {
   const snapshot = useSnapshot();
+  const isCompact = useIsCompact();
   const options = useFormatOptions();
   const { entries, nowMs } = useTimeline((state) => state);
   const [nextEntry] = entries;
@@ -26,7 +28,9 @@ export function SummaryCard({ onSelectTime }: { onSelectTime(timestampMs: number
           {t('timeline.next', { name: formatEntrySource(nextEntry, snapshot, options) })}
         </Text>
         <Text size="detail" color="muted" className="max-w-[60%] text-right">
-          {t('timeline.changeCount', { count: entries.length })}
+          {t(isCompact ? 'timeline.changeCountShort' : 'timeline.changeCount', {
+            count: entries.length,
+          })}
         </Text>
       </View>
       <View className="mb-2.5 flex-row flex-wrap items-center justify-between gap-x-2">

@@ -3,8 +3,11 @@ import { View } from 'react-native';
 import { CardSegment } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { MINUTE_MS } from '@/domain/time/durations';
+import { useTimeline } from '@/state/hooks';
 import { t } from '@/translations';
 
+import { ExpiringRow } from './ExpiringRow';
 import type { TimelineItem } from '../buildTimelineItems';
 import { CardHeader } from './CardHeader';
 import { DayHeader } from './DayHeader';
@@ -52,6 +55,21 @@ function renderContent({ item, onToggleCard }: Props) {
   }
 }
 
+/** A day header outlasts its first card, so it has no time of its own to expire at. */
+function getExpiryMs(item: TimelineItem): number {
+  if (item.type === 'entry') return item.entry.timestampMs;
+  return item.type === 'cardHeader' || item.type === 'expander' ? item.timestampMs : Infinity;
+}
+
 export function TimelineItemView(props: Props) {
-  return <Column>{renderContent(props)}</Column>;
+  const expiryMs = getExpiryMs(props.item);
+  const isExpiring = useTimeline(({ nowMs }) => expiryMs - nowMs <= MINUTE_MS);
+  const content = <Column>{renderContent(props)}</Column>;
+  return isExpiring ? (
+    <ExpiringRow key={props.item.key} timestampMs={expiryMs}>
+      {content}
+    </ExpiringRow>
+  ) : (
+    content
+  );
 }

@@ -6,3 +6,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* iOS draws no focus ring around a text field. */
+#root input[dir] {
+  outline: none;
+}

@@ -1,0 +1,11 @@
+import { useImperativeHandle, useState } from 'react';
+
+/** The real sheet needs measured layouts to finish closing, and jest has none. */
+export function FakeBottomSheetModal({ ref, children }) {
+  const [isOpen, setIsOpen] = useState(false);
+  useImperativeHandle(ref, () => ({
+    present: () => setIsOpen(true),
+    dismiss: () => setIsOpen(false),
+  }));
+  return isOpen ? children : null;
+}
