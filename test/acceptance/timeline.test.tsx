@@ -10,7 +10,7 @@ import {
   switchOff,
   switchOn,
 } from '../../dev/fixtures/triggers';
-import { advanceTime, pressButton, renderApp } from '../renderApp';
+import { advanceTime, pressButton, pressControl, renderApp } from '../renderApp';
 
 const lamp = createLight('Lamp', { power: true });
 const bedtime = createTimeTrigger('Bedtime', '22:30', switchOff(lamp), {

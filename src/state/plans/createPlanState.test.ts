@@ -180,12 +180,12 @@ describe('markers', () => {
       expect(phone.plans.moveMarker(markerId, { x: 0, y: 0 })).toEqual({});
     });
 
-    test('a new record displaces a tombstone from iCloud', async () => {
+    test('a new record syncs beside the tombstone of the one that it replaces', async () => {
       phone.plans.removeMarker(markerId);
       const newMarkerId = phone.placeMarker(planId, 'Pendant');
       await waitForSync();
       const { values } = phone.iCloud.account;
-      expect([values.size, values.has(`record.${newMarkerId}`)]).toEqual([900, true]);
+      expect([values.size, values.has(`record.${newMarkerId}`)]).toEqual([901, true]);
     });
   });
 });
