@@ -1,4 +1,7 @@
-@import 'tailwindcss';
+/* Tailwind without its browser reset, which React Native has no use for. */
+@layer theme, utilities;
+@import 'tailwindcss/theme.css' layer(theme);
+@import 'tailwindcss/utilities.css' layer(utilities);
 @import 'uniwind';
 
 @theme static {

@@ -1,4 +1,4 @@
-import { pressButton, renderApp } from './renderApp';
+import { advanceTime, pressButton, renderApp } from './renderApp';
 
 export async function renderTab(tabName, options) {
   const standIns = await renderApp(options);
@@ -11,4 +11,11 @@ export async function renderDeviceDetail(accessory, options) {
   const standIns = await renderTab('Devices', { accessories: [accessory], ...options });
   await pressButton(new RegExp(accessory.name));
   return standIns;
+}
+
+/** Each of the three tabs behind the Timeline mounts on a timer that the previous one starts. */
+export async function waitForPreloadedTabs() {
+  await advanceTime(1_000);
+  await advanceTime(1_000);
+  await advanceTime(1_000);
 }

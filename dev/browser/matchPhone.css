@@ -4,10 +4,15 @@
  */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 /* iOS draws no focus ring around a text field. */
 #root input[dir] {
   outline: none;
+}
+
+/* iOS detaches the tabs that are not selected. A browser would keep styling and painting them. */
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
+  content-visibility: hidden;
 }

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { getAccessoryEndpoints } from '@/domain/home/getHomeIndex';
 import { getOption } from '@/domain/home/liveValues';
 import type { Accessory } from '@/domain/home/types';
@@ -14,7 +16,7 @@ function useHasWarning(accessory: Accessory, warning: 'lowBattery' | 'fault'): b
   );
 }
 
-export function HealthChips({ accessory }: { accessory: Accessory }) {
+export const HealthChips = memo(function HealthChips({ accessory }: { accessory: Accessory }) {
   const hasLowBattery = useHasWarning(accessory, 'lowBattery');
   const hasFault = useHasWarning(accessory, 'fault');
   return (
@@ -23,4 +25,4 @@ export function HealthChips({ accessory }: { accessory: Accessory }) {
       {hasFault && <Chip tone="warning" label={t('home.option.fault')} />}
     </>
   );
-}
+});

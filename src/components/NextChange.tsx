@@ -1,10 +1,12 @@
+import { memo } from 'react';
+
 import type { Endpoint } from '@/domain/home/types';
 import { formatNextChange } from '@/formatting/formatNextChange';
 
 import { Text } from './ui/Text';
 import { useNextChangeText } from './useNextChangeText';
 
-export function NextChange({ endpoint }: { endpoint: Endpoint }) {
+export const NextChange = memo(function NextChange({ endpoint }: { endpoint: Endpoint }) {
   const text = useNextChangeText([endpoint], formatNextChange);
   if (text === undefined) return null;
   return (
@@ -12,4 +14,4 @@ export function NextChange({ endpoint }: { endpoint: Endpoint }) {
       {text}
     </Text>
   );
-}
+});

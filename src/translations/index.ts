@@ -42,6 +42,7 @@ void i18n.init({
   lng: 'en',
   resources: { en: { translation } },
   initAsync: false,
+  nsSeparator: false,
   // React Native renders plain text, so HTML escaping would corrupt names such as "Sam's door".
   interpolation: { escapeValue: false },
 });

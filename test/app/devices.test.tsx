@@ -11,7 +11,7 @@ import {
 } from '../../dev/fixtures/accessories';
 import { createService } from '../../dev/fixtures/services';
 import { createScene, createTimeTrigger, switchOff, switchOn } from '../../dev/fixtures/triggers';
-import { renderTab } from '../navigation';
+import { renderTab, waitForPreloadedTabs } from '../navigation';
 import {
   advanceTime,
   pressButton,
@@ -171,6 +171,7 @@ describe('rows', () => {
   test('a status change re-renders only the texts that show it', async () => {
     const renderText = jest.spyOn(textModule, 'Text');
     const { fakeHome } = await renderDevices();
+    await waitForPreloadedTabs();
     renderText.mockClear();
 
     await runAndSettle(() => fakeHome.setValue(kettle, 'power', true));

@@ -1,14 +1,15 @@
+import { memo } from 'react';
+
 import type { Endpoint } from '@/domain/home/types';
 
 import { useControl } from './useControl';
 import { IconButton } from '../ui/IconButton';
 
-export function PowerButton({ endpoint }: { endpoint: Endpoint }) {
+export const PowerButton = memo(function PowerButton({ endpoint }: { endpoint: Endpoint }) {
   const { value, isPending, setValue } = useControl(endpoint, 'power');
   const isOn = value === true;
   return (
     <IconButton
-      key={endpoint.id}
       icon="power"
       size={40}
       variant={isOn ? 'primary' : 'neutral'}
@@ -18,4 +19,4 @@ export function PowerButton({ endpoint }: { endpoint: Endpoint }) {
       onPress={() => setValue(!isOn)}
     />
   );
-}
+});

@@ -1,8 +1,7 @@
 import { ActivityIndicator, Pressable } from 'react-native';
-import Animated from 'react-native-reanimated';
 
+import { Disc } from './Disc';
 import { Icon, type IconName } from './Icon';
-import { BACKGROUND_TRANSITION } from './motion';
 import { usePalette } from './palette';
 import { TONES } from './tones';
 
@@ -50,21 +49,13 @@ export function IconButton({
       className="min-h-11 min-w-11 items-center justify-center active:opacity-60"
       style={isDisabled && { opacity: 0.4 }}
     >
-      <Animated.View
-        className="items-center justify-center rounded-full"
-        style={{
-          width: size,
-          height: size,
-          backgroundColor: palette[background],
-          ...BACKGROUND_TRANSITION,
-        }}
-      >
+      <Disc size={size} color={background} subjectId={accessibilityLabel}>
         {isPending ? (
           <ActivityIndicator color={palette[foreground]} />
         ) : (
           <Icon name={icon} size={Math.round(size * 0.53)} color={foreground} />
         )}
-      </Animated.View>
+      </Disc>
     </Pressable>
   );
 }

@@ -1,7 +1,6 @@
 import { memo, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { useCSSVariable } from 'uniwind';
 
 import { usePalette } from './palette';
 
@@ -11,20 +10,24 @@ const GLOW_HEIGHT = 340;
 export const ScreenGlow = memo(function ScreenGlow({ offsetY = 0 }: { offsetY?: number }) {
   const id = useId();
   const palette = usePalette();
-  const [leftOpacity, rightOpacity] = useCSSVariable([
-    '--glow-left-opacity',
-    '--glow-right-opacity',
-  ]);
   return (
     <View pointerEvents="none" className="absolute inset-x-0" style={{ top: -offsetY }}>
       <Svg width="100%" height={GLOW_HEIGHT} viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <RadialGradient id={`${id}-left`} cx={0} cy={0} r={72} gradientUnits="userSpaceOnUse">
-            <Stop offset={0} stopColor={palette['glow-left']} stopOpacity={leftOpacity} />
+            <Stop
+              offset={0}
+              stopColor={palette['glow-left']}
+              stopOpacity={palette['glow-left-opacity']}
+            />
             <Stop offset={1} stopColor={palette['glow-left']} stopOpacity={0} />
           </RadialGradient>
           <RadialGradient id={`${id}-right`} cx={100} cy={4} r={90} gradientUnits="userSpaceOnUse">
-            <Stop offset={0} stopColor={palette['glow-right']} stopOpacity={rightOpacity} />
+            <Stop
+              offset={0}
+              stopColor={palette['glow-right']}
+              stopOpacity={palette['glow-right-opacity']}
+            />
             <Stop offset={1} stopColor={palette['glow-right']} stopOpacity={0} />
           </RadialGradient>
         </Defs>

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { Column } from './Column';
 import { useBottomPadding } from './layout';
+import { useIsAfterFirstFrame } from './useIsAfterFirstFrame';
 
 /** Content scrolls clear of the keyboard, a drag dismisses it, and it never swallows a tap. */
 export const KEYBOARD_SCROLL_PROPS = {
@@ -14,6 +15,8 @@ export const KEYBOARD_SCROLL_PROPS = {
 /** The scrolling body of a stack screen. */
 export function ScrollColumn({ children }: PropsWithChildren) {
   const paddingBottom = useBottomPadding();
+  const isAfterFirstFrame = useIsAfterFirstFrame();
+  if (!isAfterFirstFrame) return null;
   return (
     <ScrollView {...KEYBOARD_SCROLL_PROPS} contentContainerStyle={{ paddingBottom }}>
       <Column className="gap-3 pt-1">{children}</Column>

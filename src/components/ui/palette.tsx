@@ -49,16 +49,22 @@ const COLOR_NAMES = [
   'marker-removed',
 ] as const;
 
-const VARIABLE_NAMES = COLOR_NAMES.map((name) => `--color-${name}`);
+const OPACITY_NAMES = ['glow-left-opacity', 'glow-right-opacity'] as const;
+
+const TOKEN_NAMES = [...COLOR_NAMES, ...OPACITY_NAMES];
+const VARIABLE_NAMES = [
+  ...COLOR_NAMES.map((name) => `--color-${name}`),
+  ...OPACITY_NAMES.map((name) => `--${name}`),
+];
 
 export type ColorName = (typeof COLOR_NAMES)[number];
-export type Palette = Record<ColorName, string>;
+type Palette = Record<(typeof TOKEN_NAMES)[number], string>;
 
 const PaletteContext = createContext({} as Palette);
 
 export function PaletteProvider({ children }: PropsWithChildren) {
   const values = useCSSVariable(VARIABLE_NAMES);
-  const palette = useMemo(() => zipObject(COLOR_NAMES, values.map(String)), [values]);
+  const palette = useMemo(() => zipObject(TOKEN_NAMES, values.map(String)), [values]);
   return <PaletteContext value={palette}>{children}</PaletteContext>;
 }
 

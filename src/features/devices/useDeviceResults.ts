@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { buildDeviceList } from '@/domain/devices/buildDeviceList';
@@ -9,6 +9,7 @@ import {
   findUnresponsiveAccessories,
 } from '@/domain/devices/problems';
 import { searchDevices } from '@/domain/devices/searchDevices';
+import { getSearchIndex } from '@/domain/search/searchIndex';
 import { useLiveState, useSnapshot } from '@/state/hooks';
 
 export type DeviceResults = ReturnType<typeof useDeviceResults>;
@@ -17,6 +18,8 @@ export type DeviceResults = ReturnType<typeof useDeviceResults>;
 export function useDeviceResults(query: string) {
   const snapshot = useSnapshot();
   const items = useMemo(() => buildDeviceList(snapshot), [snapshot]);
+  // Indexing now spares the first keystroke.
+  useEffect(() => void getSearchIndex(items), [items]);
   const all = useMemo(() => searchDevices(items, query), [items, query]);
   const itemsByKind = useMemo(() => groupByKind(all), [all]);
 

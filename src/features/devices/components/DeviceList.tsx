@@ -18,6 +18,9 @@ import { DeviceListRowView } from './DeviceListRowView';
 import { EmptyResults } from './EmptyResults';
 import { FilterBar } from './FilterBar';
 
+/** Every mounted row renders again on each keystroke, so few are kept beyond the screen. */
+const DRAW_DISTANCE = 100;
+
 type Props = { query: string; filter: DeviceFilter; onSelectFilter(filter: DeviceFilter): void };
 
 export const DeviceList = memo(function DeviceList({ query, filter, onSelectFilter }: Props) {
@@ -45,6 +48,7 @@ export const DeviceList = memo(function DeviceList({ query, filter, onSelectFilt
         data={rows}
         renderItem={renderItem}
         keyExtractor={({ key }) => key}
+        drawDistance={DRAW_DISTANCE}
         getItemType={({ type }) => type}
         maintainVisibleContentPosition={{ disabled: true }}
         {...KEYBOARD_SCROLL_PROPS}

@@ -39,7 +39,7 @@ export function StripRow({
       aria-expanded={isExpanded}
       leading={
         <IconWell
-          key={item.id}
+          subjectId={item.id}
           icon={hasSockets ? 'power-socket-uk' : getEndpointIcon(firstEndpoint)}
           tone={connection === 'notResponding' ? 'error' : powerTone}
         />
