@@ -1,7 +1,7 @@
 import type { Automation } from '../home/automationTypes';
 import type { HomeLocation } from '../home/types';
 import { compareNames } from '../search/sortByName';
-import { findNextRun } from '../timeline/findNextRun';
+import { getNextRun } from '../timeline/getNextRun';
 
 export const AUTOMATION_SORTS = ['nextRun', 'name', 'modified'] as const;
 
@@ -22,7 +22,7 @@ function getSortKey(
   switch (sort) {
     case 'nextRun':
       if (!automation.isEnabled) return DISABLED_KEY;
-      return findNextRun(automation, location, nowMs)?.timestampMs ?? UNDATED_KEY;
+      return getNextRun(automation, location, nowMs)?.timestampMs ?? UNDATED_KEY;
     case 'modified':
       return modifiedAtMs === undefined ? UNDATED_KEY : -modifiedAtMs;
     case 'name':

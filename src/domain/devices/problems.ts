@@ -4,16 +4,31 @@ import { isControlKind } from '../home/endpointKinds';
 import { getAccessoryEndpoints, getHomeIndex } from '../home/getHomeIndex';
 import { isJammed, isNotResponding } from '../home/liveValues';
 import type { Accessory, Endpoint, HomeSnapshot, LiveState } from '../home/types';
+import { memoizeByIdentity } from '../memoizeByIdentity';
 import { sortByName } from '../search/sortByName';
 
 export type ProblemItem = DeviceItem & { problem: 'notResponding' | 'jammed' };
 
+// Selectors look for problems on every render and batch of live changes, so the scans are memoized.
+const listUnresponsiveIds = memoizeByIdentity((connections: LiveState['connections']) => {
+  const accessoryIds: string[] = [];
+  connections.forEach((connection, accessoryId) => {
+    if (connection === 'notResponding') accessoryIds.push(accessoryId);
+  });
+  return accessoryIds;
+});
+
+const listLocks = memoizeByIdentity(({ endpoints }: HomeSnapshot) =>
+  endpoints.filter(({ characteristics }) => characteristics.lockState),
+);
+
 export function findUnresponsiveAccessories(snapshot: HomeSnapshot, live: LiveState): Accessory[] {
-  return snapshot.accessories.filter(({ id }) => isNotResponding(id, live));
+  const { accessories } = getHomeIndex(snapshot);
+  return listUnresponsiveIds(live.connections).flatMap((id) => accessories.get(id) ?? []);
 }
 
 export function findJammedLocks(snapshot: HomeSnapshot, live: LiveState): Endpoint[] {
-  return snapshot.endpoints.filter(
+  return listLocks(snapshot).filter(
     (endpoint) => isJammed(endpoint, live.values) && !isNotResponding(endpoint.accessoryId, live),
   );
 }

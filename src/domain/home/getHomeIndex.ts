@@ -1,5 +1,6 @@
 import type { Automation } from './automationTypes';
 import type { Accessory, Endpoint, HomeSnapshot, Room, Scene } from './types';
+import { memoizeByIdentity } from '../memoizeByIdentity';
 
 export type HomeIndex = {
   rooms: ReadonlyMap<string, Room>;
@@ -9,8 +10,6 @@ export type HomeIndex = {
   automations: ReadonlyMap<string, Automation>;
   endpointsByAccessoryId: ReadonlyMap<string, Endpoint[]>;
 };
-
-const indexCache = new WeakMap<HomeSnapshot, HomeIndex>();
 
 function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
   const itemsById = new Map<string, Item>();
@@ -35,11 +34,7 @@ function buildHomeIndex(snapshot: HomeSnapshot): HomeIndex {
 }
 
 /** Returns the objects of snapshot by id. Snapshots are immutable, so each is indexed once. */
-export function getHomeIndex(snapshot: HomeSnapshot): HomeIndex {
-  const index = indexCache.get(snapshot) ?? buildHomeIndex(snapshot);
-  indexCache.set(snapshot, index);
-  return index;
-}
+export const getHomeIndex = memoizeByIdentity(buildHomeIndex);
 
 export function getRoomName(
   snapshot: HomeSnapshot,

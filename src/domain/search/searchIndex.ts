@@ -1,4 +1,5 @@
 import { normalizeText } from './normalizeText';
+import { memoizeByIdentity } from '../memoizeByIdentity';
 
 const FIELD_SEPARATOR = '\n';
 
@@ -14,8 +15,6 @@ export type Posting = {
 
 /** A home has far fewer distinct words than devices, so a query scans the words, not the items. */
 export type SearchIndex = { words: string[]; postingsByWord: Map<string, Posting[]> };
-
-const indexCache = new WeakMap<Searchable[], SearchIndex>();
 
 /** Joins fields, most important first. */
 export function createSearchText(fields: string[]): string {
@@ -38,8 +37,4 @@ function buildSearchIndex(items: Searchable[]): SearchIndex {
 }
 
 /** Each array of items is indexed once, so it must not be mutated afterwards. */
-export function getSearchIndex(items: Searchable[]): SearchIndex {
-  const index = indexCache.get(items) ?? buildSearchIndex(items);
-  indexCache.set(items, index);
-  return index;
-}
+export const getSearchIndex = memoizeByIdentity(buildSearchIndex);

@@ -1,14 +1,15 @@
 import { groupBy } from 'es-toolkit';
 
 import type { TimelineEntry } from './types';
+import { memoizeByIdentity } from '../memoizeByIdentity';
 
 const NO_ENTRIES: TimelineEntry[] = [];
 
-const indexCache = new WeakMap<TimelineEntry[], Record<string, TimelineEntry[]>>();
+const groupByEndpointId = memoizeByIdentity((entries: TimelineEntry[]) =>
+  groupBy(entries, (entry) => entry.endpointId ?? ''),
+);
 
 /** Returns the entries of one endpoint, in order. Each array of entries is indexed once. */
 export function getEndpointEntries(entries: TimelineEntry[], endpointId: string): TimelineEntry[] {
-  const index = indexCache.get(entries) ?? groupBy(entries, (entry) => entry.endpointId ?? '');
-  indexCache.set(entries, index);
-  return index[endpointId] ?? NO_ENTRIES;
+  return groupByEndpointId(entries)[endpointId] ?? NO_ENTRIES;
 }

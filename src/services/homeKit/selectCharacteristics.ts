@@ -1,10 +1,10 @@
 import { difference, uniqBy } from 'es-toolkit';
 
-import type { CharacteristicCondition } from '@/domain/home/automationTypes';
 import { CHARACTERISTIC_NAMES, type CharacteristicName } from '@/domain/home/characteristics';
 import { getAccessoryEndpoints, getHomeIndex } from '@/domain/home/getHomeIndex';
 import { listConditions } from '@/domain/home/listConditions';
 import type { Accessory, Characteristic, Endpoint, HomeSnapshot } from '@/domain/home/types';
+import { memoizeByIdentity } from '@/domain/memoizeByIdentity';
 
 const STATE_CHARACTERISTICS = difference<CharacteristicName>(CHARACTERISTIC_NAMES, [
   // Scheduled and written, but never displayed as a current state.
@@ -32,20 +32,14 @@ function selectReadable(
     .filter((characteristic): characteristic is Characteristic => !!characteristic?.isReadable);
 }
 
-const conditionCache = new WeakMap<HomeSnapshot, CharacteristicCondition[]>();
-
 /** Returns the conditions on a device's state that a simulated press has to evaluate. */
-function getPressConditions(snapshot: HomeSnapshot): CharacteristicCondition[] {
-  const conditions =
-    conditionCache.get(snapshot) ??
-    snapshot.automations
-      .filter(({ triggers }) => triggers.some(({ type }) => type === 'button'))
-      .flatMap(({ condition }) => listConditions(condition))
-      .filter((condition) => condition.type === 'characteristic')
-      .filter(({ characteristic }) => characteristic !== 'buttonPress');
-  conditionCache.set(snapshot, conditions);
-  return conditions;
-}
+const getPressConditions = memoizeByIdentity((snapshot: HomeSnapshot) =>
+  snapshot.automations
+    .filter(({ triggers }) => triggers.some(({ type }) => type === 'button'))
+    .flatMap(({ condition }) => listConditions(condition))
+    .filter((condition) => condition.type === 'characteristic')
+    .filter(({ characteristic }) => characteristic !== 'buttonPress'),
+);
 
 /** Returns the characteristics of accessoryId whose current values the app displays or evaluates. */
 export function selectStateCharacteristics(snapshot: HomeSnapshot, accessoryId: string) {

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { getTriggerAppearance } from '@/components/getTriggerAppearance';
 import { IconWell } from '@/components/ui/IconWell';
 import { Row, RowText } from '@/components/ui/Row';
@@ -11,7 +9,7 @@ import type { Automation } from '@/domain/home/automationTypes';
 import type { HomeLocation } from '@/domain/home/types';
 import { hasCoordinates } from '@/domain/time/solar';
 import { hasSolarTrigger } from '@/domain/timeline/dependsOnSun';
-import { findNextRun } from '@/domain/timeline/findNextRun';
+import { getNextRun } from '@/domain/timeline/getNextRun';
 import { isTimedTrigger } from '@/domain/timeline/isTimedTrigger';
 import { formatErrorCode } from '@/formatting/formatFailure';
 import { formatDayAndTime } from '@/formatting/formatTime';
@@ -35,7 +33,7 @@ function NextRun({ automation }: { automation: Automation }) {
   const { home } = useSnapshot();
   const options = useFormatOptions();
   const nowMs = useNowMs();
-  const nextRun = useMemo(() => findNextRun(automation, home, nowMs), [automation, home, nowMs]);
+  const nextRun = getNextRun(automation, home, nowMs);
   return (
     <Text size="detail" weight="semibold" color={nextRun ? 'accent-strong' : 'muted'}>
       {nextRun
@@ -79,10 +77,13 @@ export function AutomationRow({
 
   return (
     <Row
-      key={automation.id}
-      leading={<IconWell icon={icon} tone={isEnabled ? tone : 'neutral'} />}
+      leading={
+        <IconWell subjectId={automation.id} icon={icon} tone={isEnabled ? tone : 'neutral'} />
+      }
       trailing={
         <Switch
+          // A recycled cell gets a new switch, which does not slide from the previous row's state.
+          key={automation.id}
           accessibilityLabel={name}
           isOn={isEnabled}
           isDisabled={!snapshot.home.isAdministrator}
