@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { t } from '@/translations';
@@ -11,7 +11,10 @@ import { IconButton } from './ui/IconButton';
 import { Text } from './ui/Text';
 
 /** `children` are the tab's own header buttons. */
-export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>) {
+export const TabHeader = memo(function TabHeader({
+  title,
+  children,
+}: PropsWithChildren<{ title: string }>) {
   const navigation = useNavigation();
   return (
     <>
@@ -38,4 +41,4 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
       <ReloadFailureBanner />
     </>
   );
-}
+});

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
+import { memo } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -26,7 +27,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Plans: 'floor-plan',
 };
 
-function TabBarBackground() {
+const TabBarBackground = memo(function TabBarBackground() {
   if (isLiquidGlassAvailable()) {
     return <GlassView style={[StyleSheet.absoluteFill, { borderRadius: TAB_BAR_HEIGHT / 2 }]} />;
   }
@@ -36,10 +37,50 @@ function TabBarBackground() {
       <View className="flex-1 rounded-full border border-glass-edge bg-glass" />
     </View>
   );
-}
+});
+
+type TabButtonProps = Pick<BottomTabBarProps, 'navigation'> & {
+  routeKey: string;
+  name: keyof TabParamList;
+  isSelected: boolean;
+  width: number;
+};
+
+const TabButton = memo(function TabButton({
+  routeKey,
+  name,
+  isSelected,
+  width,
+  navigation,
+}: TabButtonProps) {
+  const isCompact = useIsCompact();
+  const color = isSelected ? 'tab-selected' : 'muted';
+  return (
+    <Pressable
+      role="button"
+      aria-selected={isSelected}
+      onPress={() => {
+        navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+        navigation.navigate(name);
+      }}
+      className="items-center justify-center gap-0.5 active:opacity-60"
+      style={{ width }}
+    >
+      <Icon name={TAB_ICONS[name]} size={24} color={color} />
+      <Text
+        size={isCompact ? 'micro' : 'caption'}
+        weight={isSelected ? 'semibold' : 'medium'}
+        color={color}
+        maxFontSizeMultiplier={1.1}
+        numberOfLines={1}
+      >
+        {t(`common.tab.${name}`)}
+      </Text>
+    </Pressable>
+  );
+});
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
-  const isCompact = useIsCompact();
   const bottom = useTabBarOffset();
   const availableWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + BAR_PADDING);
   const tabWidth = Math.min(MAX_TAB_WIDTH, availableWidth / state.routes.length);
@@ -61,35 +102,16 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           className="absolute inset-y-1 left-1 rounded-full bg-selection"
           style={[{ width: tabWidth }, pillStyle]}
         />
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabParamList;
-          const isSelected = index === state.index;
-          const color = isSelected ? 'tab-selected' : 'muted';
-          return (
-            <Pressable
-              key={route.key}
-              role="button"
-              aria-selected={isSelected}
-              onPress={() => {
-                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-                navigation.navigate(name);
-              }}
-              className="items-center justify-center gap-0.5 active:opacity-60"
-              style={{ width: tabWidth }}
-            >
-              <Icon name={TAB_ICONS[name]} size={24} color={color} />
-              <Text
-                size={isCompact ? 'micro' : 'caption'}
-                weight={isSelected ? 'semibold' : 'medium'}
-                color={color}
-                maxFontSizeMultiplier={1.1}
-                numberOfLines={1}
-              >
-                {t(`common.tab.${name}`)}
-              </Text>
-            </Pressable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <TabButton
+            key={key}
+            routeKey={key}
+            name={name as keyof TabParamList}
+            isSelected={index === state.index}
+            width={tabWidth}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

@@ -4,6 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 export const SCREEN_MARGIN = 16;
 export const TAB_BAR_HEIGHT = 64;
 
+/**
+ * Each mounted row adds to the cost of a keystroke or a tab switch, so a list keeps few off screen.
+ * The Timeline keeps FlashList's default, because `scrollToItem` misses its target with this one.
+ */
+export const LIST_DRAW_DISTANCE = 100;
+
 const COMPACT_WIDTH = 360;
 
 /** The distance from the bottom of the screen to the floating tab bar. */

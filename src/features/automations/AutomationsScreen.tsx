@@ -6,7 +6,7 @@ import { OpenHomeAppButton } from '@/components/OpenHomeAppButton';
 import { TabHeader } from '@/components/TabHeader';
 import { CardSegment } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
-import { useTabBarPadding } from '@/components/ui/layout';
+import { LIST_DRAW_DISTANCE, useTabBarPadding } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useRefreshControl } from '@/components/useRefreshControl';
@@ -65,6 +65,7 @@ export function AutomationsScreen() {
         )}
         keyExtractor={({ automation }) => automation.id}
         maintainVisibleContentPosition={{ disabled: true }}
+        drawDistance={LIST_DRAW_DISTANCE}
         contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={<AutomationNotices items={items} sort={sort} />}
         ListFooterComponent={items.length > 0 ? EditingHint : null}

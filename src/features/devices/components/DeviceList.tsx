@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 
 import { Column } from '@/components/ui/Column';
-import { useTabBarPadding } from '@/components/ui/layout';
+import { LIST_DRAW_DISTANCE, useTabBarPadding } from '@/components/ui/layout';
 import { KEYBOARD_SCROLL_PROPS } from '@/components/ui/ScrollColumn';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import type { DeviceFilter } from '@/domain/devices/deviceFilters';
@@ -17,9 +17,6 @@ import { CheckAgainButton } from './CheckAgainButton';
 import { DeviceListRowView } from './DeviceListRowView';
 import { EmptyResults } from './EmptyResults';
 import { FilterBar } from './FilterBar';
-
-/** Every mounted row renders again on each keystroke, so few are kept beyond the screen. */
-const DRAW_DISTANCE = 100;
 
 type Props = { query: string; filter: DeviceFilter; onSelectFilter(filter: DeviceFilter): void };
 
@@ -48,7 +45,7 @@ export const DeviceList = memo(function DeviceList({ query, filter, onSelectFilt
         data={rows}
         renderItem={renderItem}
         keyExtractor={({ key }) => key}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={LIST_DRAW_DISTANCE}
         getItemType={({ type }) => type}
         maintainVisibleContentPosition={{ disabled: true }}
         {...KEYBOARD_SCROLL_PROPS}
