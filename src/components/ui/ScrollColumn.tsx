@@ -18,7 +18,11 @@ export function ScrollColumn({ children }: PropsWithChildren) {
   const isAfterFirstFrame = useIsAfterFirstFrame();
   if (!isAfterFirstFrame) return null;
   return (
-    <ScrollView {...KEYBOARD_SCROLL_PROPS} contentContainerStyle={{ paddingBottom }}>
+    <ScrollView
+      testID="screen-content"
+      {...KEYBOARD_SCROLL_PROPS}
+      contentContainerStyle={{ paddingBottom }}
+    >
       <Column className="gap-3 pt-1">{children}</Column>
     </ScrollView>
   );
