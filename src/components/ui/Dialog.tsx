@@ -34,7 +34,7 @@ export function Dialog({ icon, title, message, confirmLabel, onConfirm, onCancel
           role="alertdialog"
           aria-modal
           onAccessibilityEscape={onCancel}
-          className="w-full max-w-[330px] items-center rounded-sheet bg-card px-5 pt-6 pb-5"
+          className="w-full max-w-[330px] items-center rounded-sheet border border-glass-edge bg-card px-5 pt-6 pb-5"
         >
           <IconWell icon={icon} tone="warning" size={56} />
           <Text role="heading" size="headline" weight="bold" className="mt-3.5 text-center">
