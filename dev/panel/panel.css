@@ -13,6 +13,7 @@
     sans-serif;
 }
 .preview-phone {
+  grid-column: 2;
   position: relative;
   overflow: hidden;
   border-radius: 52px;
@@ -37,6 +38,7 @@
   border: 0;
 }
 .preview-panel {
+  box-sizing: border-box;
   width: 300px;
   max-height: calc(100vh - 32px);
   overflow-y: auto;
@@ -57,6 +59,8 @@
 }
 .preview-panel :is(select, input, button) {
   padding: 3px 8px;
+  border: 0;
+  font: inherit;
   border-radius: 8px;
   background: light-dark(#f0f2f5, #3a3a40);
   accent-color: #84cc16;
