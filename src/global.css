@@ -86,7 +86,7 @@
       --color-separator: #29292d;
       --color-fill: #2a2a2e;
       --color-track: #3a3a40;
-      --color-glass: #2a2a2ecc;
+      --color-glass: #2a2a2ef2;
       --color-glass-edge: #ffffff24;
       --color-selection: #ffffff1f;
       --color-tab-selected: #a3e635;

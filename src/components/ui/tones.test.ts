@@ -6,7 +6,7 @@ const MIN_CONTRAST_RATIO = 4.5;
 
 const TEXT_ON_BACKGROUND = [
   ...Object.values(TONES).map(({ foreground, background }) => [foreground, background]),
-  ...['background', 'card', 'raised', 'sheet'].map((background) => ['muted', background]),
+  ...['background', 'card', 'raised', 'sheet', 'glass'].map((background) => ['muted', background]),
   ...['accent-strong', 'error', 'warning'].map((text) => [text, 'card']),
   ['accent-ink', 'accent'],
   ['accent-ink', 'lamp'],
@@ -16,11 +16,16 @@ const TEXT_ON_BACKGROUND = [
 
 const [sharedCss, lightCss, darkCss] = readFileSync('src/global.css', 'utf8').split('@variant');
 
-/** Returns the WCAG relative luminance of the colour token with name. */
+/** Returns the WCAG relative luminance of the token with name, over a white floor plan. */
 function getLuminance(css, name) {
-  const hexPairs = css.match(`--color-${name}: #(..)(..)(..);`).slice(1);
-  const [red, green, blue] = hexPairs
-    .map((hexPair) => parseInt(hexPair, 16) / 255)
+  const channels = css
+    .match(`--color-${name}: #(\\w+);`)[1]
+    .match(/../g)
+    .map((hexPair) => parseInt(hexPair, 16) / 255);
+  const alpha = channels[3] ?? 1;
+  const [red, green, blue] = channels
+    .slice(0, 3)
+    .map((value) => value * alpha + 1 - alpha)
     .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
