@@ -3,13 +3,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGesture } from '../gestures';
 import { pressButton, runAndSettle } from '../renderApp';
 
-/** Beside the side list, this stage shows the fake 2000 × 1000 photo at 200 × 100. */
-const STAGE_LAYOUT = { x: 0, y: 0, width: 296, height: 100 };
+/** Beside the side list, this content area shows the fake 2000 × 1000 photo at 200 × 100. */
+const CONTENT_AREA_LAYOUT = { x: 0, y: 0, width: 296, height: 100 };
 
 export function layOutPlan() {
   return runAndSettle(() =>
-    fireEvent(screen.getByTestId('plan-stage'), 'layout', {
-      nativeEvent: { layout: STAGE_LAYOUT },
+    fireEvent(screen.getByTestId('plan-content-area'), 'layout', {
+      nativeEvent: { layout: CONTENT_AREA_LAYOUT },
     }),
   );
 }

@@ -79,10 +79,10 @@ export function PlanView({ plan, startsEditing }: { plan: FloorPlan; startsEditi
       <PlanHeader plan={plan} isEditing={isEditing} onToggleEditing={toggleEditing} />
       {isEditing && <DeviceSearch editor={editor} />}
       <View
-        testID="plan-stage"
+        testID="plan-content-area"
         pointerEvents="box-none"
         className="mx-4 my-2 flex-1 items-end"
-        onLayout={layout.measureStage}
+        onLayout={layout.measureContentArea}
       >
         {isEditing && <DeviceSideList plan={plan} editor={editor} />}
       </View>

@@ -12,15 +12,17 @@ function getRect({ nativeEvent: { layout } }: LayoutChangeEvent): Rect {
   return { x: layout.x, y: layout.y, width: layout.width, height: layout.height };
 }
 
-/** Measures the root view of a plan, and its stage: the space between the header and the bottom bar. */
+/** Measures the root view of a plan, and the content area between its header and bottom bar. */
 export function usePlanLayout(hasSideList: boolean) {
   const [origin, setOrigin] = useState<Point>({ x: 0, y: 0 });
-  const [stage, setStage] = useState<Rect>();
+  const [contentArea, setContentArea] = useState<Rect>();
   const frame = useMemo(
     () =>
-      stage &&
-      (hasSideList ? { ...stage, width: stage.width - SIDE_LIST_WIDTH - SIDE_LIST_GAP } : stage),
-    [stage, hasSideList],
+      contentArea &&
+      (hasSideList
+        ? { ...contentArea, width: contentArea.width - SIDE_LIST_WIDTH - SIDE_LIST_GAP }
+        : contentArea),
+    [contentArea, hasSideList],
   );
 
   return {
@@ -29,9 +31,9 @@ export function usePlanLayout(hasSideList: boolean) {
     /** The part of the root view that nothing covers. */
     frame,
     measureRoot: (event: LayoutChangeEvent) => setOrigin(getRect(event)),
-    measureStage(event: LayoutChangeEvent) {
+    measureContentArea(event: LayoutChangeEvent) {
       // A screen that is covered by another can report an empty layout.
-      if (event.nativeEvent.layout.height > 0) setStage(getRect(event));
+      if (event.nativeEvent.layout.height > 0) setContentArea(getRect(event));
     },
   };
 }
