@@ -14,6 +14,8 @@ function findSmallControls(page) {
     .evaluateAll(
       (elements, minSize) =>
         elements
+          // A closing sheet can unmount after the locator resolves, and then measures 0.
+          .filter(({ isConnected }) => isConnected)
           .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
           .map((element) => element.ariaLabel ?? element.textContent),
       MIN_TARGET_SIZE,
