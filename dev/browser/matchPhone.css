@@ -16,3 +16,8 @@
 #root [style*='z-index: -1'] > [aria-hidden='true'] {
   content-visibility: hidden;
 }
+
+/* On iOS a press selects no text, and leaves no caret for later layouts to maintain. */
+#root {
+  user-select: none;
+}
