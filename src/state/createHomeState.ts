@@ -93,6 +93,8 @@ export function createHomeState({ homeGateway, system }: Services, settings: Set
   /** Reads the selected home again. Overlapping loads all resolve when the latest has taken effect. */
   async function loadHome(): Promise<void> {
     if (!settings.store.getState().hasRequestedAccess) return;
+    // This load also covers the events that scheduled a reload.
+    scheduleReload.cancel();
     if (store.getState().status === 'failed') store.setState({ status: 'loading' });
     const load: Promise<void> = fetchHomeData()
       .catch(createFailureData)

@@ -2,12 +2,16 @@ import { findNextRun } from './findNextRun';
 import type { Occurrence } from './types';
 import type { Automation } from '../home/automationTypes';
 import type { HomeLocation } from '../home/types';
+import { memoizeByIdentity } from '../memoizeByIdentity';
 import { DAY_MS } from '../time/durations';
 
 /** `nextRun` holds for every nowMs in [startMs, endMs). */
-type CacheEntry = { home: HomeLocation; startMs: number; endMs: number; nextRun?: Occurrence };
+type CacheEntry = { homeKey: string; startMs: number; endMs: number; nextRun?: Occurrence };
 
-const nextRunCache = new WeakMap<Automation, CacheEntry>();
+/** Keyed by content, because each load of the home creates new objects for unchanged automations. */
+const nextRunCache = new Map<string, CacheEntry>();
+
+const getContentKey = memoizeByIdentity((value: object) => JSON.stringify(value));
 
 /** Caches findNextRun until the run has passed, or for a day if there is none. */
 export function getNextRun(
@@ -15,12 +19,14 @@ export function getNextRun(
   home: HomeLocation,
   nowMs: number,
 ): Occurrence | undefined {
-  const cached = nextRunCache.get(automation);
-  if (cached?.home === home && cached.startMs <= nowMs && nowMs < cached.endMs) {
+  const automationKey = getContentKey(automation);
+  const homeKey = getContentKey(home);
+  const cached = nextRunCache.get(automationKey);
+  if (cached?.homeKey === homeKey && cached.startMs <= nowMs && nowMs < cached.endMs) {
     return cached.nextRun;
   }
   const nextRun = findNextRun(automation, home, nowMs);
   const endMs = nextRun?.timestampMs ?? nowMs + DAY_MS;
-  nextRunCache.set(automation, { home, startMs: nowMs, endMs, nextRun });
+  nextRunCache.set(automationKey, { homeKey, startMs: nowMs, endMs, nextRun });
   return nextRun;
 }
