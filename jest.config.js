@@ -18,6 +18,13 @@ module.exports = {
   testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
+  // The preset's caller, with the React Compiler switched on as it is in the app.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform: 'ios', supportsReactCompiler: true } },
+    ],
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
     '/node_modules/react-native-(reanimated|worklets)/plugin/',

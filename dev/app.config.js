@@ -1,3 +1,12 @@
-const { name, slug, scheme, version, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, scheme, version, userInterfaceStyle, experiments } =
+  require('../app.json').expo;
 
-module.exports = { name, slug, scheme, version, userInterfaceStyle, platforms: ['ios', 'web'] };
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  experiments,
+  platforms: ['ios', 'web'],
+};

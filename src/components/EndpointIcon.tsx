@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import type { Endpoint } from '@/domain/home/types';
 
 import { getEndpointIcon } from './getEndpointIcon';
@@ -7,7 +5,7 @@ import { getStatusTone } from './getStatusTone';
 import { IconWell } from './ui/IconWell';
 import { useEndpointStatus } from './useEndpointStatus';
 
-export const EndpointIcon = memo(function EndpointIcon({ endpoint }: { endpoint: Endpoint }) {
+export function EndpointIcon({ endpoint }: { endpoint: Endpoint }) {
   const status = useEndpointStatus(endpoint);
   return (
     <IconWell
@@ -16,4 +14,4 @@ export const EndpointIcon = memo(function EndpointIcon({ endpoint }: { endpoint:
       tone={getStatusTone(status)}
     />
   );
-});
+}

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { getAccessoryEndpoints } from '@/domain/home/getHomeIndex';
 import { getOption } from '@/domain/home/liveValues';
 import type { Accessory } from '@/domain/home/types';
@@ -16,7 +14,7 @@ function useHasWarning(accessory: Accessory, warning: 'lowBattery' | 'fault'): b
   );
 }
 
-export const HealthChips = memo(function HealthChips({ accessory }: { accessory: Accessory }) {
+export function HealthChips({ accessory }: { accessory: Accessory }) {
   const hasLowBattery = useHasWarning(accessory, 'lowBattery');
   const hasFault = useHasWarning(accessory, 'fault');
   return (
@@ -25,4 +23,4 @@ export const HealthChips = memo(function HealthChips({ accessory }: { accessory:
       {hasFault && <Chip tone="warning" label={t('home.option.fault')} />}
     </>
   );
-});
+}

@@ -1,12 +1,10 @@
-import { memo } from 'react';
-
 import type { Endpoint } from '@/domain/home/types';
 import { formatNextChange } from '@/formatting/formatNextChange';
 
 import { Text } from './ui/Text';
 import { useNextChangeText } from './useNextChangeText';
 
-export const NextChange = memo(function NextChange({ endpoint }: { endpoint: Endpoint }) {
+export function NextChange({ endpoint }: { endpoint: Endpoint }) {
   const text = useNextChangeText([endpoint], formatNextChange);
   if (text === undefined) return null;
   return (
@@ -14,4 +12,4 @@ export const NextChange = memo(function NextChange({ endpoint }: { endpoint: End
       {text}
     </Text>
   );
-});
+}

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import type { Endpoint } from '@/domain/home/types';
 import { formatStatus, formatStatusWithLevel } from '@/formatting/formatStatus';
 import { useFormatOptions } from '@/state/hooks';
@@ -10,9 +8,9 @@ import { useEndpointStatus } from './useEndpointStatus';
 
 type Props = { endpoint: Endpoint; showsLevel?: boolean };
 
-export const StatusChip = memo(function StatusChip({ endpoint, showsLevel = false }: Props) {
+export function StatusChip({ endpoint, showsLevel = false }: Props) {
   const status = useEndpointStatus(endpoint);
   const options = useFormatOptions();
   const label = showsLevel ? formatStatusWithLevel(status, options) : formatStatus(status, options);
   return <Chip label={label} tone={getStatusTone(status)} />;
-});
+}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type PropsWithChildren } from 'react';
+import { type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { t } from '@/translations';
@@ -11,10 +11,7 @@ import { IconButton } from './ui/IconButton';
 import { Text } from './ui/Text';
 
 /** `children` are the tab's own header buttons. */
-export const TabHeader = memo(function TabHeader({
-  title,
-  children,
-}: PropsWithChildren<{ title: string }>) {
+export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>) {
   const navigation = useNavigation();
   return (
     <>
@@ -41,4 +38,4 @@ export const TabHeader = memo(function TabHeader({
       <ReloadFailureBanner />
     </>
   );
-});
+}

@@ -5,7 +5,6 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
 
 import { usePalette } from '@/components/ui/palette';
 import { UnlockDialog } from '@/components/UnlockDialog';
@@ -34,10 +33,7 @@ export function RootNavigator() {
   const navigationRef = useNavigationContainerRef<StackParamList>();
   useTimelineLinks(navigationRef);
   const { background } = usePalette();
-  const theme = useMemo(
-    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
-    [background],
-  );
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
 
   if (!snapshot) return <PermissionGate />;
   return (

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { delay } from 'es-toolkit';
 import { BlurView } from 'expo-blur';
 import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
-import { memo } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -14,6 +14,7 @@ import {
 } from '@/components/ui/layout';
 import { MOTION_TIMING } from '@/components/ui/motion';
 import { Text } from '@/components/ui/Text';
+import { useOptimisticValue } from '@/components/ui/useOptimisticValue';
 import type { TabParamList } from '@/routes';
 import { t } from '@/translations';
 
@@ -27,7 +28,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Plans: 'floor-plan',
 };
 
-const TabBarBackground = memo(function TabBarBackground() {
+function TabBarBackground() {
   if (isLiquidGlassAvailable()) {
     return <GlassView style={[StyleSheet.absoluteFill, { borderRadius: TAB_BAR_HEIGHT / 2 }]} />;
   }
@@ -37,32 +38,24 @@ const TabBarBackground = memo(function TabBarBackground() {
       <View className="flex-1 rounded-full border border-glass-edge bg-glass" />
     </View>
   );
-});
+}
 
-type TabButtonProps = Pick<BottomTabBarProps, 'navigation'> & {
-  routeKey: string;
+type TabButtonProps = {
   name: keyof TabParamList;
   isSelected: boolean;
   width: number;
+  index: number;
+  onSelect(index: number): void;
 };
 
-const TabButton = memo(function TabButton({
-  routeKey,
-  name,
-  isSelected,
-  width,
-  navigation,
-}: TabButtonProps) {
+function TabButton({ name, isSelected, width, index, onSelect }: TabButtonProps) {
   const isCompact = useIsCompact();
   const color = isSelected ? 'tab-selected' : 'muted';
   return (
     <Pressable
       role="button"
       aria-selected={isSelected}
-      onPress={() => {
-        navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
-        navigation.navigate(name);
-      }}
+      onPress={() => onSelect(index)}
       className="items-center justify-center gap-0.5 active:opacity-60"
       style={{ width }}
     >
@@ -78,13 +71,21 @@ const TabButton = memo(function TabButton({
       </Text>
     </Pressable>
   );
-});
+}
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const bottom = useTabBarOffset();
   const availableWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + BAR_PADDING);
   const tabWidth = Math.min(MAX_TAB_WIDTH, availableWidth / state.routes.length);
-  const pillOffset = state.index * tabWidth;
+  const [selectedIndex, selectIndex] = useOptimisticValue(state.index, async (index) => {
+    const route = state.routes[index];
+    if (!route) return;
+    // A navigation renders synchronously, even in a transition. Yielding lets the selection show first.
+    await delay(0);
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  });
+  const pillOffset = selectedIndex * tabWidth;
   const pillStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(pillOffset, MOTION_TIMING) }],
   }));
@@ -105,11 +106,11 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         {state.routes.map(({ key, name }, index) => (
           <TabButton
             key={key}
-            routeKey={key}
             name={name as keyof TabParamList}
-            isSelected={index === state.index}
+            isSelected={index === selectedIndex}
             width={tabWidth}
-            navigation={navigation}
+            index={index}
+            onSelect={selectIndex}
           />
         ))}
       </View>

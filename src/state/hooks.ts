@@ -1,5 +1,5 @@
 import { invariant } from 'es-toolkit';
-import { createContext, use, useMemo } from 'react';
+import { createContext, use } from 'react';
 import { type ExtractState, useStore } from 'zustand';
 
 import type { HomeSnapshot } from '@/domain/home/types';
@@ -67,8 +67,5 @@ export function useNowMs(): number {
 export function useFormatOptions(): FormatOptions {
   const { timeZone } = useSnapshot().home;
   const { uses24HourClock, temperatureUnit } = useLocale((locale) => locale);
-  return useMemo(
-    () => ({ timeZone, uses24HourClock, temperatureUnit }),
-    [timeZone, uses24HourClock, temperatureUnit],
-  );
+  return { timeZone, uses24HourClock, temperatureUnit };
 }

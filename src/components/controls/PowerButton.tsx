@@ -1,11 +1,9 @@
-import { memo } from 'react';
-
 import type { Endpoint } from '@/domain/home/types';
 
 import { useControl } from './useControl';
 import { IconButton } from '../ui/IconButton';
 
-export const PowerButton = memo(function PowerButton({ endpoint }: { endpoint: Endpoint }) {
+export function PowerButton({ endpoint }: { endpoint: Endpoint }) {
   const { value, isPending, setValue } = useControl(endpoint, 'power');
   const isOn = value === true;
   return (
@@ -19,4 +17,4 @@ export const PowerButton = memo(function PowerButton({ endpoint }: { endpoint: E
       onPress={() => setValue(!isOn)}
     />
   );
-});
+}

@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { usePalette } from './palette';
 import { Text } from './Text';
 import { type Tone, TONES } from './tones';
@@ -8,13 +6,14 @@ export function Chip({ label, tone = 'neutral' }: { label: string; tone?: Tone }
   const palette = usePalette();
   const { background, foreground } = TONES[tone];
   return (
-    <View
-      className="max-w-full rounded-[10px] px-2 py-px"
+    <Text
+      size="chip"
+      weight="semibold"
+      color={foreground}
+      className="max-w-full overflow-hidden rounded-[10px] px-2 py-px"
       style={{ backgroundColor: palette[background] }}
     >
-      <Text size="chip" weight="semibold" color={foreground}>
-        {label}
-      </Text>
-    </View>
+      {label}
+    </Text>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useId } from 'react';
+import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
@@ -7,7 +7,7 @@ import { usePalette } from './palette';
 const GLOW_HEIGHT = 340;
 
 /** The sky glow behind every screen. `offsetY` aligns a copy that starts lower on the screen. */
-export const ScreenGlow = memo(function ScreenGlow({ offsetY = 0 }: { offsetY?: number }) {
+export function ScreenGlow({ offsetY = 0 }: { offsetY?: number }) {
   const id = useId();
   const palette = usePalette();
   return (
@@ -36,4 +36,4 @@ export const ScreenGlow = memo(function ScreenGlow({ offsetY = 0 }: { offsetY?: 
       </Svg>
     </View>
   );
-});
+}

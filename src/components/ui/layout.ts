@@ -4,10 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 export const SCREEN_MARGIN = 16;
 export const TAB_BAR_HEIGHT = 64;
 
-/**
- * Each mounted row adds to the cost of a keystroke or a tab switch, so a list keeps few off screen.
- * The Timeline keeps FlashList's default, because `scrollToItem` misses its target with this one.
- */
+/** Each mounted row adds to the cost of a keystroke or a tab switch, so a list keeps few off screen. */
 export const LIST_DRAW_DISTANCE = 100;
 
 const COMPACT_WIDTH = 360;

@@ -1,5 +1,5 @@
 import { zipObject } from 'es-toolkit';
-import { createContext, type PropsWithChildren, use, useMemo } from 'react';
+import { createContext, type PropsWithChildren, use } from 'react';
 import { useCSSVariable } from 'uniwind';
 
 const COLOR_NAMES = [
@@ -64,7 +64,7 @@ const PaletteContext = createContext({} as Palette);
 
 export function PaletteProvider({ children }: PropsWithChildren) {
   const values = useCSSVariable(VARIABLE_NAMES);
-  const palette = useMemo(() => zipObject(TOKEN_NAMES, values.map(String)), [values]);
+  const palette = zipObject(TOKEN_NAMES, values.map(String));
   return <PaletteContext value={palette}>{children}</PaletteContext>;
 }
 

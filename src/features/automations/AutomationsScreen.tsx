@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 
 import { OpenHomeAppButton } from '@/components/OpenHomeAppButton';
 import { TabHeader } from '@/components/TabHeader';
@@ -32,7 +32,8 @@ function EditingHint() {
 
 export function AutomationsScreen() {
   const { settings } = useAppState();
-  const sort = useSettings((state) => state.automationSort);
+  const selectedSort = useSettings((state) => state.automationSort);
+  const sort = useDeferredValue(selectedSort);
   const { items, pinPosition } = useAutomationItems(sort);
   const refreshControl = useRefreshControl();
   const paddingBottom = useTabBarPadding();
@@ -47,7 +48,7 @@ export function AutomationsScreen() {
   return (
     <Screen>
       <TabHeader title={t('common.tab.Automations')} />
-      {items.length > 0 && <SortBar selectedSort={sort} onSelect={selectSort} />}
+      {items.length > 0 && <SortBar selectedSort={selectedSort} onSelect={selectSort} />}
       <FlashList
         ref={listRef}
         testID="automation-list"

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { startTransition, useCallback, useMemo, useState } from 'react';
 
 import { type AutomationSort, sortAutomations } from '@/domain/automations/sortAutomations';
 import type { Automation } from '@/domain/home/automationTypes';
@@ -34,11 +34,11 @@ export function useAutomationItems(sort: AutomationSort) {
     }));
   }, [snapshot, options, nowMs, modifications, pinnedAutomations, sort]);
 
-  const pinPosition = useCallback(
-    (automation: Automation) =>
+  function pinPosition(automation: Automation) {
+    startTransition(() =>
       setPinnedAutomations((pinned) => ({ [automation.id]: automation, ...pinned })),
-    [],
-  );
+    );
+  }
 
   return { items, pinPosition };
 }

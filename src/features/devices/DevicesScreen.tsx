@@ -36,7 +36,7 @@ export function DevicesScreen({ route }: BottomTabScreenProps<TabParamList, 'Dev
           placeholder={t(isCompact ? 'devices.searchShort' : 'devices.search')}
         />
       </Column>
-      <DeviceList query={query} filter={filter} onSelectFilter={setFilter} />
+      <DeviceList query={query} selectedFilter={filter} onSelectFilter={setFilter} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { DeviceFilter } from '@/domain/devices/deviceFilters';
 import { findMatchingEndpoints } from '@/domain/devices/searchDevices';
@@ -23,11 +23,11 @@ export function useDeviceRows(results: DeviceResults, query: string, filter: Dev
   const { rooms } = useSnapshot();
   // The user's choice holds for one query, so that a collapsed strip cannot hide a later match.
   const [expansionChoices, setExpansionChoices] = useState<Record<string, boolean>>({});
-  const setStripExpanded = useCallback(
-    (stripId: string, isExpanded: boolean) =>
-      setExpansionChoices((choices) => ({ ...choices, [`${stripId}:${query}`]: isExpanded })),
-    [query],
-  );
+
+  function setStripExpanded(stripId: string, isExpanded: boolean) {
+    const choiceKey = `${stripId}:${query}`;
+    setExpansionChoices((choices) => ({ ...choices, [choiceKey]: isExpanded }));
+  }
 
   const items = results[filter];
   const problems = filter === 'problems' ? results.problems : undefined;

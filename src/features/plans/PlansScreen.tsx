@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { ScrollView } from 'react-native';
 
 import { AccountChangeBanner } from '@/components/AccountChangeBanner';
@@ -19,7 +20,8 @@ import { PlanIllustration } from './components/PlanIllustration';
 
 export function PlansScreen() {
   const { home } = useSnapshot();
-  const plans = usePlanState((state) => state.plans);
+  // This screen stays mounted behind the editor, whose changes should not wait for the previews.
+  const plans = useDeferredValue(usePlanState((state) => state.plans));
   const paddingBottom = useTabBarPadding();
   const sheetRef = useSheetRef();
   const homePlans = plans.filter(({ homeId }) => homeId === home.id);

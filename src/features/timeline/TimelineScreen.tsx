@@ -1,12 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { minBy, xor } from 'es-toolkit';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { xor } from 'es-toolkit';
+import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { TabHeader } from '@/components/TabHeader';
 import { Column } from '@/components/ui/Column';
-import { useTabBarPadding } from '@/components/ui/layout';
+import { LIST_DRAW_DISTANCE, useTabBarPadding } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenGlow } from '@/components/ui/ScreenGlow';
 import { useRefreshControl } from '@/components/useRefreshControl';
@@ -18,9 +18,7 @@ import { EmptyTimeline } from './components/EmptyTimeline';
 import { SummaryCard } from './components/SummaryCard';
 import { TimelineBanners } from './components/TimelineBanners';
 import { TimelineItemView } from './components/TimelineItemView';
-
-/** Leaves room for the sticky day header above a card that is scrolled to. */
-const STICKY_HEADER_HEIGHT = 36;
+import { useScrollToTime } from './useScrollToTime';
 
 export function TimelineScreen() {
   const { home } = useSnapshot();
@@ -41,31 +39,21 @@ export function TimelineScreen() {
       items.flatMap(({ type }, index) => (type === 'day' || type === 'untimedHeader' ? index : [])),
     [items],
   );
+  const scrollToTime = useScrollToTime(listRef, items);
 
-  const toggleCard = useCallback(
-    (timestampMs: number) => setExpandedTimestamps((current) => xor(current, [timestampMs])),
-    [],
-  );
+  function toggleCard(timestampMs: number) {
+    setExpandedTimestamps((current) => xor(current, [timestampMs]));
+  }
 
-  const renderItem = useCallback<ListRenderItem<TimelineItem>>(
-    ({ item, target }) => {
-      const content = <TimelineItemView item={item} onToggleCard={toggleCard} />;
-      if (target !== 'StickyHeader') return content;
-      return (
-        <View className="overflow-hidden bg-background">
-          <ScreenGlow offsetY={listTop} />
-          {content}
-        </View>
-      );
-    },
-    [listTop, toggleCard],
-  );
-
-  function scrollToTime(timestampMs: number) {
-    const cards = items.filter((item) => item.type === 'cardHeader');
-    const item = minBy(cards, (card) => Math.abs(card.timestampMs - timestampMs));
-    if (item)
-      listRef.current?.scrollToItem({ item, animated: true, viewOffset: -STICKY_HEADER_HEIGHT });
+  function renderItem({ item, target }: ListRenderItemInfo<TimelineItem>) {
+    const content = <TimelineItemView item={item} onToggleCard={toggleCard} />;
+    if (target !== 'StickyHeader') return content;
+    return (
+      <View className="overflow-hidden bg-background">
+        <ScreenGlow offsetY={listTop} />
+        {content}
+      </View>
+    );
   }
 
   return (
@@ -80,6 +68,7 @@ export function TimelineScreen() {
           renderItem={renderItem}
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
+          drawDistance={LIST_DRAW_DISTANCE}
           stickyHeaderIndices={headerIndexes}
           contentContainerStyle={{ paddingBottom }}
           ListHeaderComponent={

@@ -1,5 +1,4 @@
 import { uniq } from 'es-toolkit';
-import { memo } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
 import { findConflicts } from '@/domain/buttons/findConflicts';
@@ -8,7 +7,7 @@ import type { Endpoint } from '@/domain/home/types';
 import { useSnapshot } from '@/state/hooks';
 import { t } from '@/translations';
 
-export const ButtonSummary = memo(function ButtonSummary({ buttons }: { buttons: Endpoint[] }) {
+export function ButtonSummary({ buttons }: { buttons: Endpoint[] }) {
   const snapshot = useSnapshot();
   const automations = uniq(
     buttons.flatMap((button) =>
@@ -25,4 +24,4 @@ export const ButtonSummary = memo(function ButtonSummary({ buttons }: { buttons:
   ) : (
     <Chip label={t('devices.automationCount', { count: automations.length })} />
   );
-});
+}

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useLayoutEffect, useRef } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useLayoutEffect, useRef } from 'react';
 
 import { Column } from '@/components/ui/Column';
 import { LIST_DRAW_DISTANCE, useTabBarPadding } from '@/components/ui/layout';
@@ -18,9 +18,14 @@ import { DeviceListRowView } from './DeviceListRowView';
 import { EmptyResults } from './EmptyResults';
 import { FilterBar } from './FilterBar';
 
-type Props = { query: string; filter: DeviceFilter; onSelectFilter(filter: DeviceFilter): void };
+type Props = {
+  query: string;
+  selectedFilter: DeviceFilter;
+  onSelectFilter(filter: DeviceFilter): void;
+};
 
-export const DeviceList = memo(function DeviceList({ query, filter, onSelectFilter }: Props) {
+export function DeviceList({ query, selectedFilter, onSelectFilter }: Props) {
+  const filter = useDeferredValue(selectedFilter);
   const homeId = useSnapshot().home.id;
   const results = useDeviceResults(query);
   const { rows, setStripExpanded } = useDeviceRows(results, query, filter);
@@ -30,20 +35,18 @@ export const DeviceList = memo(function DeviceList({ query, filter, onSelectFilt
   useScrollToTop(listRef);
   useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [query, filter, homeId]);
 
-  const renderItem = useCallback<ListRenderItem<DeviceListRow>>(
-    ({ item }) => <DeviceListRowView row={item} query={query} onSetExpanded={setStripExpanded} />,
-    [query, setStripExpanded],
-  );
   const problemCount = results.problems.length;
 
   return (
     <>
-      <FilterBar results={results} selectedFilter={filter} onSelect={onSelectFilter} />
+      <FilterBar results={results} selectedFilter={selectedFilter} onSelect={onSelectFilter} />
       <FlashList
         ref={listRef}
         testID="device-list"
         data={rows}
-        renderItem={renderItem}
+        renderItem={({ item }) => (
+          <DeviceListRowView row={item} query={query} onSetExpanded={setStripExpanded} />
+        )}
         keyExtractor={({ key }) => key}
         drawDistance={LIST_DRAW_DISTANCE}
         getItemType={({ type }) => type}
@@ -73,4 +76,4 @@ export const DeviceList = memo(function DeviceList({ query, filter, onSelectFilt
       />
     </>
   );
-});
+}

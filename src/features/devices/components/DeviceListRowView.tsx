@@ -25,8 +25,8 @@ function renderContent({ row, query, onSetExpanded }: Props) {
         <StripRow
           item={row.item}
           query={query}
-          isExpanded={row.isExpanded}
-          onPress={() => onSetExpanded(row.item.id, !row.isExpanded)}
+          hasSocketRows={row.isExpanded}
+          onSetExpanded={(isExpanded) => onSetExpanded(row.item.id, isExpanded)}
         />
       );
     case 'socket':

@@ -9,6 +9,7 @@ import { StatusChip } from '@/components/StatusChip';
 import { Chip } from '@/components/ui/Chip';
 import { IconWell } from '@/components/ui/IconWell';
 import { Row, RowLine } from '@/components/ui/Row';
+import { useOptimisticValue } from '@/components/ui/useOptimisticValue';
 import { useOpenDevice } from '@/components/useOpenDevice';
 import type { DeviceItem } from '@/domain/devices/types';
 import type { Endpoint } from '@/domain/home/types';
@@ -20,13 +21,11 @@ import { ItemDetail, ItemName } from './ItemText';
 
 type Props = { item: DeviceItem; query: string };
 
-export function StripRow({
-  item,
-  query,
-  isExpanded,
-  onPress,
-}: Props & { isExpanded: boolean; onPress(): void }) {
+type StripProps = Props & { hasSocketRows: boolean; onSetExpanded(isExpanded: boolean): void };
+
+export function StripRow({ item, query, hasSocketRows, onSetExpanded }: StripProps) {
   const { accessory, endpoints } = item;
+  const [isExpanded, setExpanded] = useOptimisticValue(hasSocketRows, onSetExpanded);
   const connection = useLiveState(({ connections }) => connections.get(accessory.id));
   const onCount = useOnCount(endpoints);
   const [firstEndpoint] = endpoints;
@@ -45,7 +44,7 @@ export function StripRow({
         />
       }
       indicator={isExpanded ? 'chevron-up' : 'chevron-down'}
-      onPress={onPress}
+      onPress={() => setExpanded(!isExpanded)}
     >
       <ItemName item={item} query={query} />
       <RowLine>

@@ -5,7 +5,9 @@ import { EndpointIcon } from '@/components/EndpointIcon';
 import { ProblemBanner } from '@/components/ProblemBanner';
 import { StatusChip } from '@/components/StatusChip';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { EmptyIcon, EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { Row, RowLine } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { UpcomingEntries } from '@/components/UpcomingEntries';
@@ -14,10 +16,10 @@ import type { Marker } from '@/domain/plans/types';
 import { useSnapshot } from '@/state/hooks';
 import { t } from '@/translations';
 
-type Props = { marker: Marker; onRelink(): void; onRemove(): void };
+type Props = { marker: Marker; onClose(): void; onRelink(): void; onRemove(): void };
 
 /** The content of the sheet that a marker opens. */
-export function MarkerDetails({ marker, onRelink, onRemove }: Props) {
+export function MarkerDetails({ marker, onClose, onRelink, onRemove }: Props) {
   const snapshot = useSnapshot();
   const endpoint = findEndpoint(snapshot, marker.endpointId);
 
@@ -41,23 +43,34 @@ export function MarkerDetails({ marker, onRelink, onRemove }: Props) {
   }
 
   return (
-    <>
-      <Row leading={<EndpointIcon endpoint={endpoint} />}>
-        <Text role="heading" size="section" weight="bold">
-          {endpoint.name}
-        </Text>
-        <RowLine>
-          <Text size="detail" color="muted" className="shrink">
-            {getRoomName(snapshot, endpoint.roomId)}
+    <View className="gap-3">
+      <Card>
+        <Row
+          leading={<EndpointIcon endpoint={endpoint} />}
+          trailing={
+            <IconButton
+              icon="close"
+              variant="neutral"
+              size={32}
+              accessibilityLabel={t('common.close')}
+              onPress={onClose}
+            />
+          }
+        >
+          <Text role="heading" size="section" weight="bold">
+            {endpoint.name}
           </Text>
-          <StatusChip endpoint={endpoint} />
-        </RowLine>
-      </Row>
-      <View className="gap-3">
-        <ProblemBanner accessoryId={endpoint.accessoryId} endpoint={endpoint} />
-        <EndpointControls endpoint={endpoint} />
-        <UpcomingEntries endpoint={endpoint} />
-      </View>
-    </>
+          <RowLine>
+            <Text size="detail" color="muted" className="shrink">
+              {getRoomName(snapshot, endpoint.roomId)}
+            </Text>
+            <StatusChip endpoint={endpoint} />
+          </RowLine>
+        </Row>
+      </Card>
+      <ProblemBanner accessoryId={endpoint.accessoryId} endpoint={endpoint} />
+      <EndpointControls endpoint={endpoint} />
+      <UpcomingEntries endpoint={endpoint} />
+    </View>
   );
 }

@@ -1,13 +1,15 @@
 import { StackHeader } from '@/components/StackHeader';
 import { IconButton } from '@/components/ui/IconButton';
+import { useOptimisticValue } from '@/components/ui/useOptimisticValue';
 import type { FloorPlan } from '@/domain/plans/types';
 import { t } from '@/translations';
 
 import { useMarkerCounts } from '../useMarkerCounts';
 
-type Props = { plan: FloorPlan; isEditing: boolean; onToggleEditing(): void };
+type Props = { plan: FloorPlan; showsEditor: boolean; onSetEditing(isEditing: boolean): void };
 
-export function PlanHeader({ plan, isEditing, onToggleEditing }: Props) {
+export function PlanHeader({ plan, showsEditor, onSetEditing }: Props) {
+  const [isEditing, setEditing] = useOptimisticValue(showsEditor, onSetEditing);
   const { onCount } = useMarkerCounts(plan);
   const summary = t('plans.onSummary', { onCount, count: plan.markers.length });
   return (
@@ -20,7 +22,7 @@ export function PlanHeader({ plan, isEditing, onToggleEditing }: Props) {
         icon={isEditing ? 'check' : 'pencil-outline'}
         variant={isEditing ? 'primary' : 'raised'}
         accessibilityLabel={t(isEditing ? 'plans.editor.done' : 'plans.editor.start')}
-        onPress={onToggleEditing}
+        onPress={() => setEditing(!isEditing)}
       />
     </StackHeader>
   );

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { cx } from 'tailwind-variants/lite';
 
@@ -66,7 +65,7 @@ function MarkerCounts({ plan }: { plan: FloorPlan }) {
   );
 }
 
-export const PlanCard = memo(function PlanCard({ plan }: { plan: FloorPlan }) {
+export function PlanCard({ plan }: { plan: FloorPlan }) {
   const navigation = useNavigation();
   const { plans } = useAppState();
   const { home } = useSnapshot();
@@ -101,4 +100,4 @@ export const PlanCard = memo(function PlanCard({ plan }: { plan: FloorPlan }) {
       )}
     </Card>
   );
-});
+}

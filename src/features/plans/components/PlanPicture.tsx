@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { memo } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -25,7 +24,7 @@ export function PlanProgress({ text }: { text: string }) {
 type Props = Pick<FloorPlan, 'source' | 'image'> & { isZoomable?: boolean };
 
 /** Fills its parent. The background is white in both themes, because an image can be transparent. */
-export const PlanPicture = memo(function PlanPicture({ source, image, isZoomable = false }: Props) {
+export function PlanPicture({ source, image, isZoomable = false }: Props) {
   if (source === 'sampleHouse' || source === 'sampleFlat') {
     const { width, height, Drawing } = SAMPLE_PLANS[source];
     return (
@@ -49,4 +48,4 @@ export const PlanPicture = memo(function PlanPicture({ source, image, isZoomable
       />
     </View>
   );
-});
+}

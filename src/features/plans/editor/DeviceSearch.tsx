@@ -4,18 +4,18 @@ import { isPlaceable } from '@/domain/plans/listPlaceableDevices';
 import { useSnapshot } from '@/state/hooks';
 import { t } from '@/translations';
 
-import type { MarkerEditor } from './useMarkerEditor';
-
 const MIN_SEARCHABLE_COUNT = 10;
 
-export function DeviceSearch({ editor }: { editor: MarkerEditor }) {
+type Props = { query: string; onChangeQuery(query: string): void };
+
+export function DeviceSearch({ query, onChangeQuery }: Props) {
   const { endpoints } = useSnapshot();
   if (endpoints.filter(isPlaceable).length < MIN_SEARCHABLE_COUNT) return null;
   return (
     <Column>
       <SearchField
-        value={editor.query}
-        onChangeText={editor.setQuery}
+        value={query}
+        onChangeText={onChangeQuery}
         placeholder={t('plans.editor.search')}
       />
     </Column>

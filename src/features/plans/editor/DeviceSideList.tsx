@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { cx } from 'tailwind-variants/lite';
 
 import { EndpointIcon } from '@/components/EndpointIcon';
+import { LIST_DRAW_DISTANCE } from '@/components/ui/layout';
 import { KEYBOARD_SCROLL_PROPS } from '@/components/ui/ScrollColumn';
 import { Text } from '@/components/ui/Text';
 import type { Endpoint } from '@/domain/home/types';
@@ -18,19 +19,18 @@ import type { MarkerEditor } from './useMarkerEditor';
 const DRAG_ACTIVATION_OFFSET = -6;
 
 function DeviceTile({ endpoint, editor }: { endpoint: Endpoint; editor: MarkerEditor }) {
+  const { selection, selectTarget, createDragGesture } = editor;
   const target = { endpointId: endpoint.id };
-  const isSelected = editor.selection?.endpointId === endpoint.id;
+  const drag = createDragGesture(target).activeOffsetX(DRAG_ACTIVATION_OFFSET);
+  const isSelected = selection?.endpointId === endpoint.id;
 
   function selectDevice() {
     Keyboard.dismiss();
-    editor.setSelection(target);
+    selectTarget(target);
   }
 
   return (
-    <GestureDetector
-      gesture={editor.createDragGesture(target).activeOffsetX(DRAG_ACTIVATION_OFFSET)}
-      touchAction="pan-y"
-    >
+    <GestureDetector gesture={drag} touchAction="pan-y">
       <View collapsable={false}>
         <Pressable
           role="button"
@@ -58,8 +58,10 @@ function DeviceTile({ endpoint, editor }: { endpoint: Endpoint; editor: MarkerEd
   );
 }
 
-export function DeviceSideList({ plan, editor }: { plan: FloorPlan; editor: MarkerEditor }) {
-  const devices = useUnplacedDevices(plan.markers, editor.query);
+type Props = { plan: FloorPlan; query: string; editor: MarkerEditor };
+
+export function DeviceSideList({ plan, query, editor }: Props) {
+  const devices = useUnplacedDevices(plan.markers, query);
   return (
     <View
       className="flex-1 overflow-hidden rounded-card bg-card"
@@ -90,10 +92,11 @@ export function DeviceSideList({ plan, editor }: { plan: FloorPlan; editor: Mark
         )}
         ListEmptyComponent={
           <Text size="chip" color="muted" className="px-2 py-4 text-center">
-            {t(editor.query ? 'plans.editor.noMatch' : 'plans.editor.nothingToPlace')}
+            {t(query ? 'plans.editor.noMatch' : 'plans.editor.nothingToPlace')}
           </Text>
         }
         maintainVisibleContentPosition={{ disabled: true }}
+        drawDistance={LIST_DRAW_DISTANCE}
         showsVerticalScrollIndicator={false}
         {...KEYBOARD_SCROLL_PROPS}
       />

@@ -5,6 +5,7 @@ import type { Marker } from '@/domain/plans/types';
 import { t } from '@/translations';
 
 import type { MarkerEditor } from './useMarkerEditor';
+import { MarkerAnchor } from '../canvas/MarkerAnchor';
 import { MarkerButton } from '../canvas/MarkerButton';
 
 /** Shorter than the canvas's own threshold, so that a drag on a marker moves the marker. */
@@ -19,30 +20,33 @@ const MOVE_ACTIONS = [
 ] as const;
 
 export function EditableMarker({ marker, editor }: { marker: Marker; editor: MarkerEditor }) {
-  const target = { markerId: marker.id, endpointId: marker.endpointId };
-  const isSelected = editor.selectedMarker === marker;
+  const { selectedMarker, isDragging, selectTarget, createDragGesture, placeTarget } = editor;
+  const target = { marker, endpointId: marker.endpointId };
+  const drag = createDragGesture(target).minDistance(MIN_DRAG_DISTANCE);
+  const isSelected = selectedMarker === marker;
 
   function performAction(actionName: string) {
     const action = MOVE_ACTIONS.find(({ name }) => name === actionName);
-    if (action)
-      editor.placeTarget(target, { x: marker.x + action.offsetX, y: marker.y + action.offsetY });
+    if (action) placeTarget(target, { x: marker.x + action.offsetX, y: marker.y + action.offsetY });
   }
 
   return (
-    <GestureDetector gesture={editor.createDragGesture(target).minDistance(MIN_DRAG_DISTANCE)}>
-      <View collapsable={false} style={isSelected && editor.isDragging && { opacity: 0.25 }}>
-        <MarkerButton
-          marker={marker}
-          isSelected={isSelected}
-          aria-selected={isSelected}
-          onPress={() => editor.setSelection(target)}
-          accessibilityActions={MOVE_ACTIONS.map(({ name }) => ({
-            name,
-            label: t(`plans.editor.move.${name}`),
-          }))}
-          onAccessibilityAction={({ nativeEvent }) => performAction(nativeEvent.actionName)}
-        />
-      </View>
-    </GestureDetector>
+    <MarkerAnchor marker={marker} imageRect={editor.imageRect}>
+      <GestureDetector gesture={drag}>
+        <View collapsable={false} style={isSelected && isDragging && { opacity: 0.25 }}>
+          <MarkerButton
+            marker={marker}
+            isSelected={isSelected}
+            aria-selected={isSelected}
+            onPress={() => selectTarget(target)}
+            accessibilityActions={MOVE_ACTIONS.map(({ name }) => ({
+              name,
+              label: t(`plans.editor.move.${name}`),
+            }))}
+            onAccessibilityAction={({ nativeEvent }) => performAction(nativeEvent.actionName)}
+          />
+        </View>
+      </GestureDetector>
+    </MarkerAnchor>
   );
 }

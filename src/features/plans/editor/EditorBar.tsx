@@ -67,7 +67,7 @@ export function EditorBar({ editor }: { editor: MarkerEditor }) {
           accessibilityLabel={t('plans.editor.centerLabel')}
           variant="soft"
           size="small"
-          onPress={() => editor.placeTarget(selection, CENTER)}
+          onPress={() => editor.placeSelection(CENTER)}
         />
       )}
     </View>

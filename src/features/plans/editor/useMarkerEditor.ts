@@ -19,7 +19,7 @@ import { MARKER_SIZE } from '../components/MarkerDot';
 import { useReportFailure } from '../useReportFailure';
 
 /** A marker, or a device of the side list that has none yet. */
-export type EditTarget = { markerId?: string; endpointId?: string };
+type EditTarget = { marker?: Marker; endpointId?: string };
 
 type Dependencies = {
   plan: FloorPlan;
@@ -39,24 +39,33 @@ export function useMarkerEditor({
 }: Dependencies) {
   const { plans, system } = useAppState();
   const reportFailure = useReportFailure();
-  const [query, setQuery] = useState('');
-  const [selection, setSelection] = useState<EditTarget>();
+  const [selection, setSelection] = useState<{ markerId?: string; endpointId?: string }>();
   const [isDragging, setIsDragging] = useState(false);
   const dragPoint = useSharedValue<Point>({ x: 0, y: 0 });
+  const selectedMarker = plan.markers.find(({ id }) => id === selection?.markerId);
 
-  const findMarker = (target?: EditTarget) =>
-    plan.markers.find(({ id }) => id === target?.markerId);
+  function selectTarget({ marker, endpointId }: EditTarget) {
+    setSelection({ markerId: marker?.id, endpointId });
+  }
 
-  function placeTarget({ markerId, endpointId = '' }: EditTarget, position: Position) {
+  function clearSelection() {
+    setSelection(undefined);
+  }
+
+  function placeTarget({ marker, endpointId = '' }: EditTarget, position: Position) {
     system.playHaptic('selection');
-    if (markerId) return reportFailure(plans.moveMarker(markerId, position));
+    if (marker) return reportFailure(plans.moveMarker(marker.id, position));
     const result = plans.placeMarker(plan.id, endpointId, position);
     if (result.failure) reportFailure(result);
     else setSelection({ markerId: result.markerId, endpointId });
   }
 
+  function placeSelection(position: Position) {
+    placeTarget({ marker: selectedMarker, endpointId: selection?.endpointId }, position);
+  }
+
   function removeMarker(marker: Marker) {
-    setSelection(undefined);
+    clearSelection();
     requestRemoval(marker);
   }
 
@@ -69,19 +78,19 @@ export function useMarkerEditor({
         ({ x, y }) => Math.max(Math.abs(x - point.x), Math.abs(y - point.y)) <= MARKER_SIZE / 2,
       );
     if (!selection || isOnMarker) return;
-    if (containsPoint(rect, point)) placeTarget(selection, convertToPosition(point, rect));
-    else setSelection(undefined);
+    if (containsPoint(rect, point)) placeSelection(convertToPosition(point, rect));
+    else clearSelection();
   }
 
   function startDrag(target: EditTarget) {
     Keyboard.dismiss();
-    setSelection(target);
+    selectTarget(target);
     setIsDragging(true);
   }
 
   /** A drop on the side list changes nothing. A marker that is dropped beside the plan goes to its edge. */
   function dropTarget(target: EditTarget, point: Point) {
-    const marker = findMarker(target);
+    const { marker } = target;
     const rect = imageRect.get();
     if (!frame) return;
     if (point.y > frame.y + frame.height) {
@@ -108,15 +117,16 @@ export function useMarkerEditor({
   }
 
   return {
-    query,
-    setQuery,
+    imageRect,
     selection,
-    selectedMarker: findMarker(selection),
-    setSelection,
+    selectedMarker,
+    selectTarget,
+    clearSelection,
     isDragging,
     dragPoint,
     createDragGesture,
     placeTarget,
+    placeSelection,
     placeSelectionAt,
     removeMarker,
   };

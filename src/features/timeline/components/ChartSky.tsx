@@ -52,7 +52,7 @@ export function ChartSky({ layout, width }: { layout: ChartLayout; width: number
       <Rect width={width} height={HORIZON_Y} fill={`url(#${id}-sky)`} />
       {starXs.map((x, index) => (
         <Circle
-          key={x}
+          key={index}
           cx={x}
           cy={STAR_HEIGHTS[index % STAR_HEIGHTS.length]}
           r={index % 3 === 0 ? 0.9 : 0.6}
@@ -60,9 +60,9 @@ export function ChartSky({ layout, width }: { layout: ChartLayout; width: number
           opacity={0.7}
         />
       ))}
-      {noonPoints.map(({ x }) => (
+      {noonPoints.map(({ x }, index) => (
         <Ellipse
-          key={x}
+          key={index}
           cx={x}
           cy={HORIZON_Y}
           rx={width * 0.21}
@@ -85,8 +85,8 @@ export function ChartSky({ layout, width }: { layout: ChartLayout; width: number
           />
         </>
       )}
-      {noonPoints.map(({ x, y }) => (
-        <G key={x}>
+      {noonPoints.map(({ x, y }, index) => (
+        <G key={index}>
           <Circle cx={x} cy={y} r={8.5} fill={palette['lamp-light']} opacity={0.28} />
           <Circle cx={x} cy={y} r={4.5} fill={palette['lamp-light']} />
         </G>
@@ -97,9 +97,9 @@ export function ChartSky({ layout, width }: { layout: ChartLayout; width: number
         height={CHART_HEIGHT - HORIZON_Y}
         fill={palette['sky-ground']}
       />
-      {days.slice(1).map(({ startX }) => (
+      {days.slice(1).map(({ startX }, index) => (
         <Line
-          key={startX}
+          key={index}
           x1={startX}
           x2={startX}
           y1={CHART_HEIGHT - 6}
@@ -110,7 +110,7 @@ export function ChartSky({ layout, width }: { layout: ChartLayout; width: number
       ))}
       {dots.map(({ x, entryCount }, index) => (
         <Circle
-          key={x}
+          key={index}
           cx={x}
           cy={HORIZON_Y}
           r={getDotRadius(entryCount)}

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -20,20 +21,31 @@ const LABEL_PROPS = {
   maxFontSizeMultiplier: 1.2,
 } as const;
 
-export function DaylightChart({ onSelectTime }: { onSelectTime(timestampMs: number): void }) {
+export type DaylightChartProps = { onSelectTime(timestampMs: number): Promise<void> };
+
+export function DaylightChart({ onSelectTime }: DaylightChartProps) {
   const { home } = useSnapshot();
   const { entries, nowMs } = useTimeline((state) => state);
   const options = useFormatOptions();
   const [width, setWidth] = useState(0);
+  const [cursorX, setCursorX] = useState<number>();
   const layout = useMemo(
     () => (width > 0 ? buildChartLayout(entries, home, nowMs, width) : undefined),
     [entries, home, nowMs, width],
   );
   const days = layout?.days ?? [];
 
+  async function selectTimeAt(x: number) {
+    setCursorX(x);
+    // Yielding lets the cursor show before the list renders the rows that it scrolls to.
+    await delay(0);
+    await onSelectTime(getTimestampAtX(x, width, nowMs));
+    setCursorX(undefined);
+  }
+
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onEnd(({ x }) => onSelectTime(getTimestampAtX(x, width, nowMs)));
+    .onEnd(({ x }) => void selectTimeAt(x));
 
   return (
     <GestureDetector gesture={tap} touchAction="pan-y">
@@ -53,6 +65,13 @@ export function DaylightChart({ onSelectTime }: { onSelectTime(timestampMs: numb
           style={{ height: CHART_HEIGHT }}
         >
           {layout && <ChartSky layout={layout} width={width} />}
+          {cursorX !== undefined && (
+            <View
+              testID="chart-cursor"
+              className="absolute inset-y-0 -ml-px w-0.5 bg-accent"
+              style={{ left: cursorX }}
+            />
+          )}
         </View>
         <View className="mt-1.5">
           <Text {...LABEL_PROPS} className="pl-0.5">

@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 
 import { IconWell } from '@/components/ui/IconWell';
 import { Row, RowText } from '@/components/ui/Row';
+import { useOptimisticValue } from '@/components/ui/useOptimisticValue';
 import { findEndpoint, getRoomName } from '@/domain/home/getHomeIndex';
 import type { TimelineEntry } from '@/domain/timeline/types';
 import { formatNames } from '@/formatting/formatNames';
@@ -13,7 +14,8 @@ type Props = { hiddenEntries: TimelineEntry[]; onPress(): void };
 /** Ends a long card. It says how many changes it hides, and in which rooms. */
 export function ExpanderRow({ hiddenEntries, onPress }: Props) {
   const snapshot = useSnapshot();
-  const isExpanded = hiddenEntries.length === 0;
+  const showsAllEntries = hiddenEntries.length === 0;
+  const [isExpanded, setExpanded] = useOptimisticValue(showsAllEntries, onPress);
   const roomNames = uniq(
     hiddenEntries.flatMap(
       ({ endpointId }) => getRoomName(snapshot, findEndpoint(snapshot, endpointId)?.roomId) ?? [],
@@ -23,11 +25,11 @@ export function ExpanderRow({ hiddenEntries, onPress }: Props) {
     <Row
       aria-expanded={isExpanded}
       leading={<IconWell icon={isExpanded ? 'chevron-up' : 'chevron-down'} tone="accent" />}
-      onPress={onPress}
+      onPress={() => setExpanded(!isExpanded)}
     >
       <RowText
         title={
-          isExpanded
+          showsAllEntries
             ? t('timeline.showFewer')
             : t('timeline.showMore', { count: hiddenEntries.length })
         }

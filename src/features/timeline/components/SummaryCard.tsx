@@ -9,10 +9,10 @@ import { formatDuration } from '@/formatting/formatTime';
 import { useFormatOptions, useSnapshot, useTimeline } from '@/state/hooks';
 import { t } from '@/translations';
 
-import { DaylightChart } from './DaylightChart';
+import { DaylightChart, type DaylightChartProps } from './DaylightChart';
 import { NotRespondingChip } from './NotRespondingChip';
 
-export function SummaryCard({ onSelectTime }: { onSelectTime(timestampMs: number): void }) {
+export function SummaryCard({ onSelectTime }: DaylightChartProps) {
   const snapshot = useSnapshot();
   const isCompact = useIsCompact();
   const options = useFormatOptions();
