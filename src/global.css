@@ -14,7 +14,6 @@
 
   --radius-card: 20px;
   --radius-sheet: 28px;
-  --container-column: 680px;
 
   --shadow-marker-glow: 0 0 22px 14px #facc1566;
   --shadow-thumb: 0 2px 4px #00000033;

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { startTransition, useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
 import { AutomationsScreen } from '@/features/automations/AutomationsScreen';
 import { DevicesScreen } from '@/features/devices/DevicesScreen';
@@ -19,13 +19,10 @@ function useMountedTabCount(): number {
   const [mountedCount, setMountedCount] = useState(1);
   useEffect(() => {
     if (mountedCount === TAB_COUNT) return;
-    const timerId = setTimeout(
-      () => startTransition(() => setMountedCount(mountedCount + 1)),
-      PRELOAD_INTERVAL_MS,
-    );
+    const timerId = setTimeout(() => setMountedCount(mountedCount + 1), PRELOAD_INTERVAL_MS);
     return () => clearTimeout(timerId);
   }, [mountedCount]);
-  return mountedCount;
+  return useDeferredValue(mountedCount);
 }
 
 export function TabNavigator() {

@@ -20,9 +20,9 @@ export function CardSegment({
   return (
     <View
       className={cx(
-        'overflow-hidden bg-card',
+        'bg-card',
         isFirst && 'rounded-t-card',
-        isLast && 'mb-3 rounded-b-card',
+        isLast && 'mb-3 overflow-hidden rounded-b-card',
       )}
     >
       {hasSeparator && <Separator />}

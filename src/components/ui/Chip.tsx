@@ -10,7 +10,7 @@ export function Chip({ label, tone = 'neutral' }: { label: string; tone?: Tone }
       size="chip"
       weight="semibold"
       color={foreground}
-      className="max-w-full overflow-hidden rounded-[10px] px-2 py-px"
+      className="max-w-full rounded-[10px] px-2 py-px"
       style={{ backgroundColor: palette[background] }}
     >
       {label}

@@ -1,8 +1,7 @@
-import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
-import { cx } from 'tailwind-variants/lite';
+import { View, type ViewProps } from 'react-native';
 
-/** Applies the screen margin, and centres the content in a column on wide screens. */
-export function Column({ className, children }: PropsWithChildren<{ className?: string }>) {
-  return <View className={cx('w-full max-w-column self-center px-4', className)}>{children}</View>;
+import { COLUMN_STYLE } from './layout';
+
+export function Column({ style, ...props }: ViewProps) {
+  return <View style={[COLUMN_STYLE, style]} {...props} />;
 }

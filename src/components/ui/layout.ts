@@ -4,6 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 export const SCREEN_MARGIN = 16;
 export const TAB_BAR_HEIGHT = 64;
 
+/** Applies the screen margin, and centres the content in a column on wide screens. */
+export const COLUMN_STYLE = {
+  width: '100%',
+  maxWidth: 680,
+  alignSelf: 'center',
+  paddingHorizontal: SCREEN_MARGIN,
+} as const;
+
 /** Each mounted row adds to the cost of a keystroke or a tab switch, so a list keeps few off screen. */
 export const LIST_DRAW_DISTANCE = 100;
 

@@ -1,12 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useRef } from 'react';
+import { View } from 'react-native';
 
 import { OpenHomeAppButton } from '@/components/OpenHomeAppButton';
 import { TabHeader } from '@/components/TabHeader';
 import { CardSegment } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Column';
-import { LIST_DRAW_DISTANCE, useTabBarPadding } from '@/components/ui/layout';
+import { COLUMN_STYLE, LIST_DRAW_DISTANCE, useTabBarPadding } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useRefreshControl } from '@/components/useRefreshControl';
@@ -21,12 +21,12 @@ import { useAutomationItems } from './useAutomationItems';
 
 function EditingHint() {
   return (
-    <Column className="items-center">
+    <View className="items-center">
       <Text size="detail" color="muted" className="text-center">
         {t('automations.editingHint')}
       </Text>
       <OpenHomeAppButton variant="plain" size="small" />
-    </Column>
+    </View>
   );
 }
 
@@ -54,20 +54,18 @@ export function AutomationsScreen() {
         testID="automation-list"
         data={items}
         renderItem={({ item, index }) => (
-          <Column>
-            <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-              <AutomationRow
-                item={item}
-                showsModifiedDate={sort === 'modified'}
-                onToggle={pinPosition}
-              />
-            </CardSegment>
-          </Column>
+          <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+            <AutomationRow
+              item={item}
+              showsModifiedDate={sort === 'modified'}
+              onToggle={pinPosition}
+            />
+          </CardSegment>
         )}
         keyExtractor={({ automation }) => automation.id}
         maintainVisibleContentPosition={{ disabled: true }}
         drawDistance={LIST_DRAW_DISTANCE}
-        contentContainerStyle={{ paddingBottom }}
+        contentContainerStyle={[COLUMN_STYLE, { paddingBottom }]}
         ListHeaderComponent={<AutomationNotices items={items} sort={sort} />}
         ListFooterComponent={items.length > 0 ? EditingHint : null}
         {...refreshControl}

@@ -6,11 +6,12 @@ import { StackHeader } from '@/components/StackHeader';
 import { CardSegment } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { EmptyIcon, EmptyState } from '@/components/ui/EmptyState';
-import { useBottomPadding } from '@/components/ui/layout';
+import { COLUMN_STYLE, LIST_DRAW_DISTANCE, useBottomPadding } from '@/components/ui/layout';
 import { Row, RowText } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { KEYBOARD_SCROLL_PROPS } from '@/components/ui/ScrollColumn';
 import { SearchField } from '@/components/ui/SearchField';
+import { useIsAfterFirstFrame } from '@/components/ui/useIsAfterFirstFrame';
 import type { StackScreenProps } from '@/routes';
 import { useAppState } from '@/state/hooks';
 import { t } from '@/translations';
@@ -24,6 +25,7 @@ export function RelinkMarkerScreen({ route, navigation }: StackScreenProps<'Reli
   const { plans } = useAppState();
   const reportFailure = useReportFailure();
   const paddingBottom = useBottomPadding();
+  const isAfterFirstFrame = useIsAfterFirstFrame();
   const [query, setQuery] = useState('');
   const devices = useUnplacedDevices(usePlan(planId)?.markers, query);
 
@@ -38,11 +40,11 @@ export function RelinkMarkerScreen({ route, navigation }: StackScreenProps<'Reli
       <Column className="pt-1 pb-3">
         <SearchField value={query} onChangeText={setQuery} placeholder={t('plans.editor.search')} />
       </Column>
-      <FlashList
-        data={devices}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item: { endpoint, roomName }, index }) => (
-          <Column>
+      {isAfterFirstFrame && (
+        <FlashList
+          data={devices}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item: { endpoint, roomName }, index }) => (
             <CardSegment isFirst={index === 0} isLast={index === devices.length - 1}>
               <Row
                 leading={<EndpointIcon endpoint={endpoint} />}
@@ -51,19 +53,20 @@ export function RelinkMarkerScreen({ route, navigation }: StackScreenProps<'Reli
                 <RowText title={endpoint.name} detail={roomName} />
               </Row>
             </CardSegment>
-          </Column>
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            illustration={<EmptyIcon icon="magnify" />}
-            title={t('plans.relink.emptyTitle')}
-            message={t('plans.relink.emptyMessage')}
-          />
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom }}
-        {...KEYBOARD_SCROLL_PROPS}
-      />
+          )}
+          ListEmptyComponent={
+            <EmptyState
+              illustration={<EmptyIcon icon="magnify" />}
+              title={t('plans.relink.emptyTitle')}
+              message={t('plans.relink.emptyMessage')}
+            />
+          }
+          drawDistance={LIST_DRAW_DISTANCE}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={[COLUMN_STYLE, { paddingBottom }]}
+          {...KEYBOARD_SCROLL_PROPS}
+        />
+      )}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { TabHeader } from '@/components/TabHeader';
 import { Column } from '@/components/ui/Column';
-import { LIST_DRAW_DISTANCE, useTabBarPadding } from '@/components/ui/layout';
+import { COLUMN_STYLE, LIST_DRAW_DISTANCE, useTabBarPadding } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenGlow } from '@/components/ui/ScreenGlow';
 import { useRefreshControl } from '@/components/useRefreshControl';
@@ -51,7 +51,7 @@ export function TimelineScreen() {
     return (
       <View className="overflow-hidden bg-background">
         <ScreenGlow offsetY={listTop} />
-        {content}
+        <Column>{content}</Column>{' '}
       </View>
     );
   }
@@ -70,16 +70,16 @@ export function TimelineScreen() {
           getItemType={({ type }) => type}
           drawDistance={LIST_DRAW_DISTANCE}
           stickyHeaderIndices={headerIndexes}
-          contentContainerStyle={{ paddingBottom }}
+          contentContainerStyle={[COLUMN_STYLE, { paddingBottom }]}
           ListHeaderComponent={
-            <Column className="gap-3 pt-1 pb-3">
+            <View className="gap-3 pt-1 pb-3">
               <TimelineBanners />
               {timeline.entries.length > 0 ? (
                 <SummaryCard onSelectTime={scrollToTime} />
               ) : (
                 <EmptyTimeline />
               )}
-            </Column>
+            </View>
           }
           {...refreshControl}
         />

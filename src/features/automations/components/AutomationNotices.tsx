@@ -2,7 +2,6 @@ import { View } from 'react-native';
 
 import { HubBanner } from '@/components/HubBanner';
 import { OpenHomeAppButton } from '@/components/OpenHomeAppButton';
-import { Column } from '@/components/ui/Column';
 import { DuskIllustration } from '@/components/ui/DuskIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -32,7 +31,7 @@ export function AutomationNotices({
   const lacksDates =
     sort === 'modified' && items.some(({ modifiedAtMs }) => modifiedAtMs === undefined);
   return (
-    <Column className="gap-3">
+    <View className="gap-3">
       <HubBanner />
       {!isAdministrator && (
         <Notice icon="account-lock-outline" text={t('automations.notAdministrator')} />
@@ -40,6 +39,6 @@ export function AutomationNotices({
       {lacksDates && <Notice icon="information-outline" text={t('automations.noModifiedDates')} />}
       {/* Adds one more gap below the last notice, and none when there is no notice. */}
       <View />
-    </Column>
+    </View>
   );
 }

@@ -2,8 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useLayoutEffect, useRef } from 'react';
 
-import { Column } from '@/components/ui/Column';
-import { LIST_DRAW_DISTANCE, useTabBarPadding } from '@/components/ui/layout';
+import { COLUMN_STYLE, LIST_DRAW_DISTANCE, useTabBarPadding } from '@/components/ui/layout';
 import { KEYBOARD_SCROLL_PROPS } from '@/components/ui/ScrollColumn';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import type { DeviceFilter } from '@/domain/devices/deviceFilters';
@@ -52,9 +51,9 @@ export function DeviceList({ query, selectedFilter, onSelectFilter }: Props) {
         getItemType={({ type }) => type}
         maintainVisibleContentPosition={{ disabled: true }}
         {...KEYBOARD_SCROLL_PROPS}
-        contentContainerStyle={{ paddingBottom }}
+        contentContainerStyle={[COLUMN_STYLE, { paddingBottom }]}
         ListHeaderComponent={
-          <Column>
+          <>
             {filter === 'all' && query === '' && problemCount > 0 && (
               <AttentionBanner
                 problemCount={problemCount}
@@ -69,7 +68,7 @@ export function DeviceList({ query, selectedFilter, onSelectFilter }: Props) {
                 onSelectFilter={onSelectFilter}
               />
             )}
-          </Column>
+          </>
         }
         ListFooterComponent={filter === 'problems' && query === '' ? CheckAgainButton : null}
         {...refreshControl}

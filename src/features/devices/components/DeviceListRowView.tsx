@@ -1,5 +1,4 @@
 import { CardSegment } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Column';
 
 import type { DeviceListRow } from '../buildDeviceRows';
 import { DeviceRow } from './DeviceRow';
@@ -41,15 +40,10 @@ function renderContent({ row, query, onSetExpanded }: Props) {
 export function DeviceListRowView(props: Props) {
   const { row } = props;
   const content = renderContent(props);
+  if (row.type === 'header') return content;
   return (
-    <Column>
-      {row.type === 'header' ? (
-        content
-      ) : (
-        <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
-          {content}
-        </CardSegment>
-      )}
-    </Column>
+    <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
+      {content}
+    </CardSegment>
   );
 }

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
+import { Column } from '@/components/ui/Column';
 import { FilterChip } from '@/components/ui/FilterChip';
 import { DEVICE_FILTERS, type DeviceFilter } from '@/domain/devices/deviceFilters';
 import { t } from '@/translations';
@@ -27,7 +28,7 @@ export function FilterBar({ results, selectedFilter, onSelect }: Props) {
   useEffect(revealSelectedChip, [revealSelectedChip]);
 
   return (
-    <View role="radiogroup" className="w-full max-w-column self-center">
+    <Column role="radiogroup" style={{ paddingHorizontal: 0 }}>
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -50,6 +51,6 @@ export function FilterBar({ results, selectedFilter, onSelect }: Props) {
           />
         ))}
       </ScrollView>
-    </View>
+    </Column>
   );
 }

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { Column } from '@/components/ui/Column';
 import { useBottomPadding } from '@/components/ui/layout';
+import { useIsAfterFirstFrame } from '@/components/ui/useIsAfterFirstFrame';
 import type { Rect } from '@/domain/plans/planGeometry';
 import type { FloorPlan } from '@/domain/plans/types';
 
@@ -23,6 +25,7 @@ import { useMarkerEditor } from '../editor/useMarkerEditor';
 /** The canvas fills the screen. The header, the side list and the bottom bar float above it. */
 export function PlanView({ plan, startsEditing }: { plan: FloorPlan; startsEditing: boolean }) {
   const paddingBottom = useBottomPadding();
+  const isAfterFirstFrame = useIsAfterFirstFrame();
   const imageRect = useSharedValue<Rect>({ x: 0, y: 0, width: 0, height: 0 });
   const [isEditing, setIsEditing] = useState(startsEditing);
   const [query, setQuery] = useState('');
@@ -62,25 +65,25 @@ export function PlanView({ plan, startsEditing }: { plan: FloorPlan; startsEditi
         </PlanCanvas>
       )}
       <PlanHeader plan={plan} showsEditor={isEditing} onSetEditing={setEditing} />
-      {isEditing && <DeviceSearch query={query} onChangeQuery={setQuery} />}
-      <View
-        testID="plan-content-area"
-        pointerEvents="box-none"
-        className="mx-4 my-2 flex-1 items-end"
-        onLayout={layout.measureContentArea}
-      >
-        {isEditing && <DeviceSideList plan={plan} query={query} editor={editor} />}
-      </View>
-      <View
-        pointerEvents="box-none"
-        className="w-full max-w-column self-center px-4 pt-1"
-        style={{ paddingBottom }}
-      >
-        {isEditing ? <EditorBar editor={editor} /> : <Legend />}
-      </View>
-      {isEditing && <DraggedMarker editor={editor} />}
-      {markerSheet}
-      {removalDialog}
+      {isAfterFirstFrame && (
+        <>
+          {isEditing && <DeviceSearch query={query} onChangeQuery={setQuery} />}
+          <View
+            testID="plan-content-area"
+            pointerEvents="box-none"
+            className="mx-4 my-2 flex-1 items-end"
+            onLayout={layout.measureContentArea}
+          >
+            {isEditing && <DeviceSideList plan={plan} query={query} editor={editor} />}
+          </View>
+          <Column pointerEvents="box-none" className="pt-1" style={{ paddingBottom }}>
+            {isEditing ? <EditorBar editor={editor} /> : <Legend />}
+          </Column>
+          {isEditing && <DraggedMarker editor={editor} />}
+          {markerSheet}
+          {removalDialog}
+        </>
+      )}
     </View>
   );
 }

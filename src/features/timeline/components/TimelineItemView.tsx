@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
 import { CardSegment } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Column';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { useTimeline } from '@/state/hooks';
@@ -64,7 +63,7 @@ function getExpiryMs(item: TimelineItem): number {
 export function TimelineItemView(props: Props) {
   const expiryMs = getExpiryMs(props.item);
   const isExpiring = useTimeline(({ nowMs }) => expiryMs - nowMs <= MINUTE_MS);
-  const content = <Column>{renderContent(props)}</Column>;
+  const content = renderContent(props);
   return isExpiring ? (
     <ExpiringRow key={props.item.key} timestampMs={expiryMs}>
       {content}
