@@ -1,5 +1,4 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { delay } from 'es-toolkit';
 import { BlurView } from 'expo-blur';
 import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -77,11 +76,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const bottom = useTabBarOffset();
   const availableWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + BAR_PADDING);
   const tabWidth = Math.min(MAX_TAB_WIDTH, availableWidth / state.routes.length);
-  const [selectedIndex, selectIndex] = useOptimisticValue(state.index, async (index) => {
+  const [selectedIndex, selectIndex] = useOptimisticValue(state.index, (index) => {
     const route = state.routes[index];
     if (!route) return;
-    // A navigation renders synchronously, even in a transition. Yielding lets the selection show first.
-    await delay(0);
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     navigation.navigate(route.name);
   });

@@ -1,19 +1,16 @@
+import { delay } from 'es-toolkit';
 import { startTransition, useOptimistic } from 'react';
 
-/**
- * For a control whose change renders many views. The control shows the new value in the next frame,
- * and the state that onChange sets follows in an interruptible render.
- */
-export function useOptimisticValue<Value>(
-  value: Value,
-  onChange: (newValue: Value) => void | Promise<void>,
-) {
+/** For a control whose change renders many views. It shows the new value, and then calls onChange. */
+export function useOptimisticValue<Value>(value: Value, onChange: (newValue: Value) => void) {
   const [optimisticValue, setOptimisticValue] = useOptimistic(value);
 
   function changeValue(newValue: Value) {
-    startTransition(() => {
+    startTransition(async () => {
       setOptimisticValue(newValue);
-      return onChange(newValue);
+      // An update after an await is not part of the transition, so its render is not interrupted.
+      await delay(0);
+      onChange(newValue);
     });
   }
 

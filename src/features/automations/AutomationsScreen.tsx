@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useRef } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { OpenHomeAppButton } from '@/components/OpenHomeAppButton';
@@ -9,6 +9,7 @@ import { CardSegment } from '@/components/ui/Card';
 import { COLUMN_STYLE, LIST_DRAW_DISTANCE, useTabBarPadding } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useValueAfterPaint } from '@/components/ui/useValueAfterPaint';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import type { AutomationItem, AutomationSort } from '@/domain/automations/sortAutomations';
 import { useAppState, useSettings } from '@/state/hooks';
@@ -33,7 +34,7 @@ function EditingHint() {
 export function AutomationsScreen() {
   const { settings } = useAppState();
   const selectedSort = useSettings((state) => state.automationSort);
-  const sort = useDeferredValue(selectedSort);
+  const sort = useValueAfterPaint(selectedSort);
   const { items, pinPosition } = useAutomationItems(sort);
   const refreshControl = useRefreshControl();
   const paddingBottom = useTabBarPadding();

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { startTransition, useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
+import { useValueAfterPaint } from '@/components/ui/useValueAfterPaint';
 import { type AutomationSort, sortAutomations } from '@/domain/automations/sortAutomations';
 import type { Automation } from '@/domain/home/automationTypes';
 import { getHomeIndex } from '@/domain/home/getHomeIndex';
@@ -18,8 +19,9 @@ export function useAutomationItems(sort: AutomationSort) {
   const options = useFormatOptions();
   const nowMs = useNowMs();
   const modifications = useAutomationState((state) => state.modifications);
-  const [pinnedAutomations, setPinnedAutomations] = useState(NO_PINNED_AUTOMATIONS);
-  useFocusEffect(useCallback(() => () => setPinnedAutomations(NO_PINNED_AUTOMATIONS), []));
+  const [requestedPins, setRequestedPins] = useState(NO_PINNED_AUTOMATIONS);
+  const pinnedAutomations = useValueAfterPaint(requestedPins);
+  useFocusEffect(useCallback(() => () => setRequestedPins(NO_PINNED_AUTOMATIONS), []));
 
   const items = useMemo(() => {
     const unsortedItems = snapshot.automations.map((automation) => ({
@@ -35,9 +37,7 @@ export function useAutomationItems(sort: AutomationSort) {
   }, [snapshot, options, nowMs, modifications, pinnedAutomations, sort]);
 
   function pinPosition(automation: Automation) {
-    startTransition(() =>
-      setPinnedAutomations((pinned) => ({ [automation.id]: automation, ...pinned })),
-    );
+    setRequestedPins((pinned) => ({ [automation.id]: automation, ...pinned }));
   }
 
   return { items, pinPosition };

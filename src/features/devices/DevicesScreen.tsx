@@ -1,11 +1,12 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import { TabHeader } from '@/components/TabHeader';
 import { Column } from '@/components/ui/Column';
 import { useIsCompact } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { useValueAfterPaint } from '@/components/ui/useValueAfterPaint';
 import type { TabParamList } from '@/routes';
 import { t } from '@/translations';
 
@@ -15,8 +16,7 @@ export function DevicesScreen({ route }: BottomTabScreenProps<TabParamList, 'Dev
   const isCompact = useIsCompact();
   const [text, setText] = useState('');
   const [filter, setFilter] = useState(route.params?.filter ?? 'all');
-  // The field shows each keystroke at once, and the results follow in an interruptible render.
-  const query = useDeferredValue(text.trim());
+  const query = useValueAfterPaint(text.trim());
 
   // Each link to a filter arrives as a new params object, and starts with an empty query.
   const [appliedParams, setAppliedParams] = useState(route.params);

@@ -1,9 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 
 import { COLUMN_STYLE, LIST_DRAW_DISTANCE, useTabBarPadding } from '@/components/ui/layout';
 import { KEYBOARD_SCROLL_PROPS } from '@/components/ui/ScrollColumn';
+import { useValueAfterPaint } from '@/components/ui/useValueAfterPaint';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import type { DeviceFilter } from '@/domain/devices/deviceFilters';
 import { useSnapshot } from '@/state/hooks';
@@ -24,7 +25,7 @@ type Props = {
 };
 
 export function DeviceList({ query, selectedFilter, onSelectFilter }: Props) {
-  const filter = useDeferredValue(selectedFilter);
+  const filter = useValueAfterPaint(selectedFilter);
   const homeId = useSnapshot().home.id;
   const results = useDeviceResults(query);
   const { rows, setStripExpanded } = useDeviceRows(results, query, filter);
