@@ -7,7 +7,7 @@ import type { DevOptions } from './devOptions';
 import { createFakeHome } from './fakeHome';
 import { createFakeSystem } from './fakeSystem';
 import { createBrowserImageDevice } from './plans/browserImageDevice';
-import { createFakeICloud } from './plans/fakeICloud';
+import { createFakeICloud, MAX_KEY_COUNT } from './plans/fakeICloud';
 import { createFakeImageDevice } from './plans/fakeImageDevice';
 import { cottageHome } from './sampleHomes/cottageHome';
 import { edgeCaseHome } from './sampleHomes/edgeCaseHome';
@@ -40,7 +40,8 @@ export function createStandIns(initialOptions: DevOptions) {
     Platform.OS === 'web'
       ? createBrowserImageDevice()
       : { ...createFakeImageDevice(), loadStoredImages: asyncNoop };
-  const iCloud = createFakeICloud().addDevice(images.files);
+  const iCloudServers = createFakeICloud();
+  const iCloud = iCloudServers.addDevice(images.files);
   const { position } = system.behavior;
 
   function applySystemOptions(options: DevOptions) {
@@ -78,6 +79,7 @@ export function createStandIns(initialOptions: DevOptions) {
   function applyOptions(options: DevOptions) {
     applySystemOptions(options);
     applyHomeOptions(options);
+    iCloudServers.getAccount(options.account).maxKeyCount = options.iCloudFull ? 0 : MAX_KEY_COUNT;
     iCloud.setOnline(!options.offline);
     iCloud.setAccount(options.account === 'signedOut' ? undefined : options.account);
     system.enterForeground();

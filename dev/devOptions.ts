@@ -21,6 +21,7 @@ export const devOptionsSchema = z.object({
   unit: z.enum(['celsius', 'fahrenheit']).default('celsius'),
   locationDenied: flagSchema,
   offline: flagSchema,
+  iCloudFull: flagSchema,
   account: z.enum(['first', 'second', 'signedOut']).default('first'),
 });
 

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { range } from 'es-toolkit';
 
-import { addSamplePlan, findButton, pressButtons } from '../steps';
+import { addSamplePlan, findButton, pressButtons } from './steps';
 
 /** Adds a plan with markerCount markers at its centre, and returns to the list of plans. */
 export async function addPlanWithMarkers(page, markerCount) {

@@ -4,7 +4,6 @@
  */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  content-visibility: hidden;
 }
 
 /* iOS draws no focus ring around a text field. */

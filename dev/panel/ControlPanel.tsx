@@ -26,7 +26,7 @@ const SECTIONS: Record<string, Partial<Record<OptionName, string>>> = {
     unit: 'Temperature unit',
     locationDenied: 'Location access denied',
   },
-  iCloud: { offline: 'Offline', account: 'Account' },
+  iCloud: { offline: 'Offline', iCloudFull: 'Full', account: 'Account' },
 };
 
 type Props = { options: DevOptions; onChange(name: OptionName, value: string): void };

@@ -9,6 +9,7 @@ import {
 
 const LATENCY_MS = 50;
 
+export const MAX_KEY_COUNT = 1024;
 export const DEFAULT_ACCOUNT_ID = 'first account';
 
 /** In-memory iCloud servers. For each key they keep the value that arrives last. */
@@ -18,7 +19,7 @@ export function createFakeICloud() {
   const getAccount = memoize((_accountId: string): FakeAccount => ({
     values: new Map(),
     files: new Map(),
-    maxKeyCount: 1024,
+    maxKeyCount: MAX_KEY_COUNT,
     maxFileCount: Infinity,
   }));
 
