@@ -1,4 +1,4 @@
-import type { Command } from '@/domain/commands/types';
+import type { Command, CommandResult } from '@/domain/commands/types';
 import { formatFailure } from '@/formatting/formatFailure';
 import { useAppState, useCommandState, useSnapshot } from '@/state/hooks';
 
@@ -8,7 +8,7 @@ type Feedback = {
   /** Names the device, scene or automation in the toast of a failure. */
   subject: string;
   /** Absent for a control that shows its own result. */
-  successToast?: Toast;
+  createSuccessToast?(result: CommandResult): Toast;
 };
 
 /** Returns a function that runs a command and reports its result with a haptic and a toast. */
@@ -17,16 +17,16 @@ export function useRunCommand() {
   const snapshot = useSnapshot();
   const showToast = useShowToast();
 
-  return async (command: Command, { subject, successToast }: Feedback) => {
+  return async (command: Command, { subject, createSuccessToast }: Feedback) => {
     const result = await commands.requestCommand(command);
     if (!result) return;
     const failureMessage = formatFailure(result, snapshot);
     if (failureMessage) {
       system.playHaptic('error');
       showToast({ kind: 'error', title: subject, message: failureMessage });
-    } else if (successToast) {
+    } else if (createSuccessToast) {
       system.playHaptic('success');
-      showToast(successToast);
+      showToast(createSuccessToast(result));
     }
   };
 }

@@ -32,9 +32,10 @@ export function useRunEntries() {
       { id: commandId, actions: selectWrites(entries.flatMap(({ actions }) => actions)) },
       {
         subject: name,
-        successToast: durationSeconds
-          ? { kind: 'info', title, message: t('commands.noTimer') }
-          : { kind: 'success', title, message: t('commands.stillScheduled', { time }) },
+        createSuccessToast: () =>
+          durationSeconds
+            ? { kind: 'info', title, message: t('commands.noTimer') }
+            : { kind: 'success', title, message: t('commands.stillScheduled', { time }) },
       },
     );
   };

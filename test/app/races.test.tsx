@@ -37,6 +37,19 @@ test('a scene that gained an unlock since the home was read asks first', async (
   expect(screen.getByText('Unlock Door?')).toBeVisible();
 });
 
+test('a scene that gained a device since the home was read reports both devices', async () => {
+  const pendant = createLight('Pendant');
+  const { fakeHome } = await renderTab('Devices', {
+    accessories: [lamp, pendant],
+    actionSets: [createScene('Arrive', switchOn(lamp))],
+  });
+  fakeHome.getHomes()[0].actionSets[0].actions.push(...switchOn(pendant));
+
+  await pressButton('Run scene: Arrive');
+
+  expect(screen.getByText('2 devices changed.')).toBeVisible();
+});
+
 test('a scene runs after the pending write to its device', async () => {
   const { fakeHome } = await renderTab('Devices', {
     accessories: [lamp],

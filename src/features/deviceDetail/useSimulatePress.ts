@@ -27,7 +27,7 @@ export function useSimulatePress(button: Endpoint, press: PressType) {
     if (simulation.actions.length === 0) return showToast(toast);
     void runCommand(
       { id: commandId, actions: simulation.actions },
-      { subject: button.name, successToast: toast },
+      { subject: button.name, createSuccessToast: () => toast },
     );
   }
 

@@ -30,12 +30,15 @@ export function SceneRow({ item, query }: { item: SceneItem; query: string }) {
   const icon = NAME_ICONS.find(([pattern]) => pattern.test(name))?.[1] ?? 'creation-outline';
 
   function runScene() {
-    const message = count > 0 ? t('commands.changed', { count }) : undefined;
     void runCommand(
       { id, sceneId: id, actions },
       {
         subject: name,
-        successToast: { kind: 'success', title: t('commands.ran', { names: name }), message },
+        createSuccessToast: ({ endpointCount }) => ({
+          kind: 'success',
+          title: t('commands.ran', { names: name }),
+          message: endpointCount > 0 ? t('commands.changed', { count: endpointCount }) : undefined,
+        }),
       },
     );
   }
