@@ -116,3 +116,12 @@ test('has an empty state', async () => {
 
   expect(screen.getByText('No automations yet')).toBeVisible();
 });
+
+test('a switch reads the home again only once', async () => {
+  const { fakeHome } = await renderAutomations();
+  const readHome = jest.spyOn(fakeHome.homeKit, 'readHome');
+
+  await pressControl('switch', 'Night');
+
+  expect(readHome).toHaveBeenCalledTimes(1);
+});

@@ -24,6 +24,16 @@ describe('getNextRun', () => {
     expect(getNextRun(automation, home, RUN_MS - 1)).toBe(cachedRun);
   });
 
+  it('reuses a run after the home is loaded again unchanged', () => {
+    const { automation, home, cachedRun } = createCachedRun();
+    expect(getNextRun({ ...automation }, { ...home }, NOON_MS)).toBe(cachedRun);
+  });
+
+  it('searches again when the automation changes', () => {
+    const { automation, home } = createCachedRun();
+    expect(getNextRun({ ...automation, isEnabled: false }, home, NOON_MS)).toBeUndefined();
+  });
+
   it('searches again at the time of the cached run', () => {
     const { automation, home } = createCachedRun();
     expect(getNextRun(automation, home, RUN_MS).timestampMs).toBe(
