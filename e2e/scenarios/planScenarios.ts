@@ -113,7 +113,7 @@ export const PLAN_SCENARIOS = {
       createPressStep('Relink'),
       (page) => page.getByRole('searchbox').fill('zebra'),
     ],
-    text: 'No device to choose',
+    text: 'No match for',
   },
   'plan-finding-device': {
     showsGate: true,

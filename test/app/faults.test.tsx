@@ -149,3 +149,17 @@ test('a rendering error shows a screen that can recover', async () => {
 
   expect(screen.getByText('2 changes in 48 hours')).toBeVisible();
 });
+
+test('Try again recovers from a render error', async () => {
+  jest.spyOn(console, 'error').mockImplementation(noop);
+  const renderChip = jest.spyOn(chipModule, 'Chip').mockImplementation(() => {
+    throw new Error('Chip failed to render');
+  });
+  await renderApp({ homes });
+  expect(screen.getByText('Something went wrong')).toBeVisible();
+  renderChip.mockRestore();
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('Today')).toBeVisible();
+});

@@ -98,10 +98,21 @@ describe('the list', () => {
     expect(screen.getByText('See your home at a glance')).toBeVisible();
   });
 
-  test('a plan of an unknown home can be assigned', async () => {
+  async function renderUnassignedPlan() {
     const { iCloud } = await renderPlan();
     await renderTab('Plans', { name: 'Cottage', iCloud });
     await advanceTime(2_000);
+  }
+
+  test('a plan of an unknown home replaces the empty state', async () => {
+    await renderUnassignedPlan();
+
+    expect(screen.getByText('Not linked to a home')).toBeVisible();
+    expect(screen.queryByText('See your home at a glance')).toBeNull();
+  });
+
+  test('a plan of an unknown home can be assigned', async () => {
+    await renderUnassignedPlan();
 
     await pressButton('Use in Cottage');
 
@@ -117,6 +128,23 @@ describe('markers', () => {
     );
     await pressButton('Removed device');
   }
+
+  test('show their name beside an open sheet', async () => {
+    await renderPlan();
+
+    await pressButton(/^Lamp, /);
+
+    expect(screen.getByRole('button', { name: /^Lamp, / })).toHaveTextContent(/Lamp/);
+  });
+
+  test('hide their name and their sheet on Close', async () => {
+    await renderPlan();
+    await pressButton(/^Lamp, /);
+
+    await pressButton('Close');
+
+    expect(screen.queryByText('Lamp')).toBeNull();
+  });
 
   test('follow a change made elsewhere', async () => {
     const { fakeHome } = await renderPlan();

@@ -173,3 +173,9 @@ test.each(['disconnected', 'notAvailable'])('warns when the hub state is %s', as
 
   expect(screen.getByText('Automations won’t run')).toBeVisible();
 });
+
+test('a 12-hour time cannot break across lines', async () => {
+  await renderTimeline(createBedtime(), { locale: { uses24HourClock: false } });
+
+  expect(screen.getByText('10:30 pm').props.children).toBe('10:30\u00a0pm');
+});

@@ -12,6 +12,7 @@ const LABEL_COLORS = {
   card: 'ink',
   danger: 'white',
   plain: 'accent-strong',
+  disabled: 'muted',
 } as const;
 
 const getButtonClasses = tv({
@@ -28,6 +29,7 @@ const getButtonClasses = tv({
       card: { pill: 'bg-card' },
       danger: { pill: 'bg-danger' },
       plain: {},
+      disabled: { pill: 'bg-selection' },
     },
     size: {
       small: { pill: 'min-h-[34px] px-3 py-1' },
@@ -60,8 +62,9 @@ export function Button({
   className,
 }: ButtonProps) {
   const palette = usePalette();
-  const classes = getButtonClasses({ variant: isDisabled ? 'neutral' : variant, size });
-  const color = isDisabled ? 'muted' : LABEL_COLORS[variant];
+  const shownVariant = isDisabled ? 'disabled' : variant;
+  const classes = getButtonClasses({ variant: shownVariant, size });
+  const color = LABEL_COLORS[shownVariant];
   return (
     <Pressable
       role="button"

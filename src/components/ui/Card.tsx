@@ -8,13 +8,14 @@ export function Card({ className, children }: PropsWithChildren<{ className?: st
 
 export type SegmentPosition = { isFirst: boolean; isLast: boolean };
 
-type SegmentProps = Partial<SegmentPosition> & { hasSeparator?: boolean };
+type SegmentProps = Partial<SegmentPosition> & { hasSeparator?: boolean; className?: string };
 
 /** One row of a card in a virtualized list, where the rows have no common parent to round. */
 export function CardSegment({
   isFirst,
   isLast,
   hasSeparator = !isFirst,
+  className,
   children,
 }: PropsWithChildren<SegmentProps>) {
   return (
@@ -22,7 +23,8 @@ export function CardSegment({
       className={cx(
         'bg-card',
         isFirst && 'rounded-t-card',
-        isLast && 'mb-3 overflow-hidden rounded-b-card',
+        isLast && 'mb-3 rounded-b-card',
+        className,
       )}
     >
       {hasSeparator && <Separator />}

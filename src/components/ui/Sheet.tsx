@@ -49,7 +49,7 @@ function Container({ children }: PropsWithChildren) {
 
 /** The default background is a VoiceOver element that does nothing. */
 function Background({ style }: BottomSheetBackgroundProps) {
-  return <View pointerEvents="none" style={style} />;
+  return <View pointerEvents="none" className="border border-glass-edge" style={style} />;
 }
 
 type Props = { ref: SheetRef; title?: string; onDismiss?(): void };

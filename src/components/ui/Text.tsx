@@ -31,6 +31,11 @@ const getTextClasses = tv({
 export type TextProps = NativeTextProps &
   VariantProps<typeof getTextClasses> & { color?: ColorName; hasTabularFigures?: boolean };
 
+/** Keeps "10:00 pm" and "19.0 °C" on one line, with a no-break space. */
+function joinUnits(text: string): string {
+  return text.replace(/(\d) ([ap]m\b|°)/g, '$1\u00a0$2');
+}
+
 export function Text({
   size,
   weight,
@@ -38,6 +43,7 @@ export function Text({
   hasTabularFigures,
   className,
   style,
+  children,
   ...props
 }: TextProps) {
   const palette = usePalette();
@@ -51,6 +57,8 @@ export function Text({
       ]}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? joinUnits(children) : children}
+    </NativeText>
   );
 }

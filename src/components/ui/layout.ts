@@ -37,3 +37,8 @@ export function useIsCompact(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < COMPACT_WIDTH;
 }
+
+/** True when the screen is wider than its content column, as on an iPad. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width > COLUMN_STYLE.maxWidth;
+}

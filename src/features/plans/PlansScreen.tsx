@@ -26,12 +26,13 @@ export function PlansScreen() {
   const sheetRef = useSheetRef();
   const homePlans = plans.filter(({ homeId }) => homeId === home.id);
   const unassignedPlans = plans.filter(({ homeId }) => homeId === undefined);
+  const isEmpty = homePlans.length + unassignedPlans.length === 0;
   const openSheet = () => sheetRef.current?.present();
 
   return (
     <Screen>
       <TabHeader title={t('common.tab.Plans')}>
-        {homePlans.length > 0 && (
+        {!isEmpty && (
           <IconButton
             icon="plus"
             variant="primary"
@@ -43,7 +44,7 @@ export function PlansScreen() {
       <ScrollView contentContainerStyle={{ paddingBottom }}>
         <Column className="gap-3 pt-1">
           <AccountChangeBanner />
-          {homePlans.length === 0 && (
+          {isEmpty && (
             <EmptyState
               illustration={<PlanIllustration />}
               title={t('plans.empty.title')}

@@ -57,7 +57,11 @@ export function RelinkMarkerScreen({ route, navigation }: StackScreenProps<'Reli
           ListEmptyComponent={
             <EmptyState
               illustration={<EmptyIcon icon="magnify" />}
-              title={t('plans.relink.emptyTitle')}
+              title={
+                query.trim()
+                  ? t('devices.noMatch.title', { query: query.trim() })
+                  : t('plans.relink.emptyTitle')
+              }
               message={t('plans.relink.emptyMessage')}
             />
           }

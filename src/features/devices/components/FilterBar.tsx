@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Column } from '@/components/ui/Column';
 import { FilterChip } from '@/components/ui/FilterChip';
+import { useIsWide } from '@/components/ui/layout';
 import { DEVICE_FILTERS, type DeviceFilter } from '@/domain/devices/deviceFilters';
 import { t } from '@/translations';
 
@@ -18,6 +19,7 @@ type Props = {
 };
 
 export function FilterBar({ results, selectedFilter, onSelect }: Props) {
+  const isWide = useIsWide();
   const scrollRef = useRef<ScrollView>(null);
   const chipOffsets = useRef(new Map<DeviceFilter, number>());
 
@@ -27,8 +29,29 @@ export function FilterBar({ results, selectedFilter, onSelect }: Props) {
   }, [selectedFilter]);
   useEffect(revealSelectedChip, [revealSelectedChip]);
 
+  const chips = DEVICE_FILTERS.map((filter) => (
+    <FilterChip
+      key={filter}
+      label={t(`devices.filter.${filter}`)}
+      count={results[filter].length}
+      isSelected={filter === selectedFilter}
+      onPress={() => onSelect(filter)}
+      onLayout={({ nativeEvent }) => {
+        chipOffsets.current.set(filter, nativeEvent.layout.x);
+        if (filter === selectedFilter) revealSelectedChip();
+      }}
+    />
+  ));
+
+  if (isWide) {
+    return (
+      <Column role="radiogroup" className="flex-row flex-wrap gap-x-1.5 py-1.5">
+        {chips}
+      </Column>
+    );
+  }
   return (
-    <Column role="radiogroup" style={{ paddingHorizontal: 0 }}>
+    <View role="radiogroup">
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -37,20 +60,8 @@ export function FilterBar({ results, selectedFilter, onSelect }: Props) {
         scrollsToTop={false}
         contentContainerClassName="gap-1.5 px-4 py-1.5"
       >
-        {DEVICE_FILTERS.map((filter) => (
-          <FilterChip
-            key={filter}
-            label={t(`devices.filter.${filter}`)}
-            count={results[filter].length}
-            isSelected={filter === selectedFilter}
-            onPress={() => onSelect(filter)}
-            onLayout={({ nativeEvent }) => {
-              chipOffsets.current.set(filter, nativeEvent.layout.x);
-              if (filter === selectedFilter) revealSelectedChip();
-            }}
-          />
-        ))}
+        {chips}
       </ScrollView>
-    </Column>
+    </View>
   );
 }

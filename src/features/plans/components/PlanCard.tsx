@@ -31,7 +31,7 @@ function PlanPreview({ plan: { source, image, width, height, markers } }: { plan
     <View
       className={cx(
         'items-center overflow-hidden',
-        image.status === 'downloading' ? 'bg-fill' : 'bg-white',
+        image.status === 'downloading' ? 'bg-card' : 'bg-white',
       )}
     >
       <View className="w-full" style={{ maxWidth: (MAX_PREVIEW_HEIGHT * width) / height }}>

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { ActivityIndicator, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { IconWell } from '@/components/ui/IconWell';
 import { usePalette } from '@/components/ui/palette';
 import { Text } from '@/components/ui/Text';
 import type { FloorPlan } from '@/domain/plans/types';
@@ -12,11 +13,14 @@ import { SAMPLE_PLANS } from '../drawings/samplePlans';
 export function PlanProgress({ text }: { text: string }) {
   const palette = usePalette();
   return (
-    <View accessible className="flex-1 items-center justify-center gap-2 bg-fill p-4">
-      <ActivityIndicator color={palette.muted} />
-      <Text size="detail" weight="medium" color="muted" className="text-center">
-        {text}
-      </Text>
+    <View accessible className="flex-1 items-center justify-center gap-3 bg-card p-4">
+      <IconWell icon="floor-plan" tone="info" size={64} />
+      <View className="flex-row items-center gap-2">
+        <ActivityIndicator color={palette.muted} />
+        <Text size="detail" weight="medium" color="muted" className="shrink">
+          {text}
+        </Text>
+      </View>
     </View>
   );
 }

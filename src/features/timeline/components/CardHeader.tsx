@@ -55,7 +55,7 @@ export function CardHeader({ entries, isMixed }: Props) {
         <Text size="section" weight="bold" hasTabularFigures>
           {formatTime(firstEntry.timestampMs, options)}
         </Text>
-        <Text size="detail" color="muted" numberOfLines={2} className="flex-1">
+        <Text size="detail" color="muted" numberOfLines={2} className="flex-1 py-2">
           {groups.length > 1
             ? t('timeline.automationCount', { count: groups.length })
             : formatEntrySource(firstEntry, snapshot, options)}
@@ -69,7 +69,9 @@ export function CardHeader({ entries, isMixed }: Props) {
           ))}
         </View>
       ) : (
-        <EntryNotes entry={firstEntry} />
+        <View pointerEvents="box-none" className="-mt-1.5 mb-1.5">
+          <EntryNotes entry={firstEntry} />
+        </View>
       )}
     </View>
   );

@@ -44,6 +44,7 @@ export function DaylightChart({ onSelectTime }: DaylightChartProps) {
   }
 
   const tap = Gesture.Tap()
+    .withTestId('chart-tap')
     .runOnJS(true)
     .onEnd(({ x }) => void selectTimeAt(x));
 

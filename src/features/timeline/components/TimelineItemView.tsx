@@ -28,7 +28,7 @@ function renderContent({ item, onToggleCard }: Props) {
       );
     case 'entry':
       return (
-        <CardSegment isLast={item.isLast} hasSeparator={!item.isFirst}>
+        <CardSegment isLast={item.isLast} hasSeparator={!item.isFirst} className="overflow-hidden">
           <View className={item.isFirst ? '-mt-1.5' : undefined}>
             <EntryRow entry={item.entry} showsSource={item.isMixed} />
           </View>
