@@ -33,6 +33,19 @@ test('a tap on the chart scrolls to that time', async ({ page }) => {
   await expect(page.getByText('15:58')).toBeInViewport();
 });
 
+test('in a long Timeline, the tapped card lands directly below the day header', async ({
+  page,
+}) => {
+  const expectedY = 122;
+  await openApp(page, 'home=generated&seed=5');
+
+  await page.getByRole('img', { name: /^Daylight/ }).tap({ position: { x: 54, y: 30 } });
+
+  await expect
+    .poll(async () => (await page.getByText('03:25', { exact: true }).boundingBox()).y)
+    .toBeCloseTo(expectedY, -1);
+});
+
 test('the brightness slider commits where the finger lifts', async ({ page }) => {
   await openApp(page);
   await openDevice(page, 'Floor lamp');

@@ -22,7 +22,8 @@ export function CardSegment({
     <View
       className={cx(
         'bg-card',
-        isFirst && 'rounded-t-card',
+        // FlashList tolerates a height error of one pixel, so a row overlaps the one above by that much.
+        isFirst ? 'rounded-t-card' : '-mt-px pt-px',
         isLast && 'mb-3 rounded-b-card',
         className,
       )}

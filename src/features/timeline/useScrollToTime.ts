@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { minBy } from 'es-toolkit';
-import { type RefObject, useRef } from 'react';
+import type { RefObject } from 'react';
 
 import type { TimelineItem } from './buildTimelineItems';
 
@@ -12,22 +12,15 @@ export function useScrollToTime(
   listRef: RefObject<FlashListRef<TimelineItem> | null>,
   items: TimelineItem[],
 ) {
-  const targetIndex = useRef(0);
-
-  const scrollToTarget = () =>
-    listRef.current?.scrollToIndex({
-      index: targetIndex.current,
-      animated: true,
-      viewOffset: -STICKY_HEADER_HEIGHT,
-    });
-
   return async (timestampMs: number) => {
     const cards = items.filter((item) => item.type === 'cardHeader');
     const nearestCard = minBy(cards, (card) => Math.abs(card.timestampMs - timestampMs));
     if (!nearestCard) return;
-    targetIndex.current = items.indexOf(nearestCard);
-    // The first scroll uses estimated row heights and measures the rows. The second corrects it.
-    await scrollToTarget();
-    await scrollToTarget();
+    await listRef.current?.scrollToIndex({
+      index: items.indexOf(nearestCard),
+      viewOffset: -STICKY_HEADER_HEIGHT,
+      // An animation misses the card, because the rows that it passes are measured on the way.
+      animated: false,
+    });
   };
 }

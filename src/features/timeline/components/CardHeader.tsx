@@ -63,7 +63,7 @@ export function CardHeader({ entries, isMixed }: Props) {
         {!isMixed && <RunAllButton entries={entries} showsName={false} />}
       </View>
       {isMixed ? (
-        <View className="flex-row flex-wrap gap-x-2">
+        <View className="-mt-1 mb-1 flex-row flex-wrap gap-x-2">
           {groups.map(([automationId, group]) => (
             <RunAllButton key={automationId} entries={group} showsName />
           ))}
