@@ -2,6 +2,7 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { type SharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 
 import { MOTION_TIMING } from '@/components/ui/motion';
 import { fitRect, panRect, type Point, type Rect, zoomRect } from '@/domain/plans/planGeometry';
@@ -24,6 +25,8 @@ export function useViewport(
   onTap: (point: Point) => void,
 ) {
   const [settledZoom, setSettledZoom] = useState(1);
+  // onTap changes with each edit, which would otherwise configure all four gestures again.
+  const handleTap = useLatestCallback(onTap);
   const fittedRect = fitRect({ width, height }, frame);
 
   // A plan that is not zoomed follows its frame; a zoomed one keeps its size and stays in bounds.
@@ -63,7 +66,7 @@ export function useViewport(
   const tap = Gesture.Tap()
     .withTestId('plan-tap')
     .maxDistance(MAX_TAP_DISTANCE)
-    .onEnd(({ x, y }) => scheduleOnRN(onTap, { x, y }));
+    .onEnd(({ x, y }) => scheduleOnRN(handleTap, { x, y }));
 
   const gesture = Gesture.Race(Gesture.Simultaneous(pinch, pan), Gesture.Exclusive(doubleTap, tap));
   return { gesture, fittedRect, settledZoom };
