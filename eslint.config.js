@@ -69,6 +69,13 @@ module.exports = defineConfig([
     ignores: ['**/*.test.*'],
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A space is a text node, which React Native rejects outside a Text component.',
+        },
+      ],
       'import/no-restricted-paths': [
         'error',
         { zones: [...layerZones, ...featureZones, designSystemZone, productionZone] },

@@ -51,7 +51,7 @@ export function TimelineScreen() {
     return (
       <View className="overflow-hidden bg-background">
         <ScreenGlow offsetY={listTop} />
-        <Column>{content}</Column>{' '}
+        <Column>{content}</Column>
       </View>
     );
   }
