@@ -41,7 +41,7 @@ const getButtonClasses = tv({
 export type ButtonProps = {
   label: string;
   onPress(): void;
-  variant?: keyof typeof LABEL_COLORS;
+  variant?: Exclude<keyof typeof LABEL_COLORS, 'disabled'>;
   size?: 'small' | 'large';
   icon?: IconName;
   accessibilityLabel?: string;
