@@ -33,7 +33,7 @@ test('a tap on the chart scrolls to that time', async ({ page }) => {
   await expect(page.getByText('15:58')).toBeInViewport();
 });
 
-test('in a long Timeline, the tapped card lands directly below the day header', async ({
+test('in a long Timeline, the tapped card is positioned directly below the day header', async ({
   page,
 }) => {
   const expectedY = 122;

@@ -4,7 +4,7 @@ import { Buffer } from 'node:buffer';
 import { addSamplePlan, chooseFile, placeMarker } from '../steps';
 import { createPressStep, createTabStep, EDGE_CASES, PROBLEMS } from './scenarioSteps';
 
-async function addFurnishedPlan(page) {
+async function addPlanWithLightMarkers(page) {
   await addSamplePlan(page);
   await placeMarker(page, 'Fairy lights', 0.68, 0.1);
   await placeMarker(page, 'Spotlights', 0.72, 0.38);
@@ -61,7 +61,7 @@ const createNameStep = (name) => (page) => page.getByRole('textbox').fill(name);
 
 const RENAME_STEPS = [addSamplePlan, createPressStep('Back', /^More for/, 'Rename plan')];
 const REMOVED_DEVICE_STEPS = [
-  addFurnishedPlan,
+  addPlanWithLightMarkers,
   (page) =>
     editSyncedRecords(page, 'marker', { endpointId: 'unknown', nameHash: '', serialHash: '' }),
   createPressStep('Done', 'Removed device'),
@@ -85,14 +85,18 @@ export const PLAN_SCENARIOS = {
     steps: [chooseInvalidPdf],
     text: "This PDF can't be opened.",
   },
-  'plan-edit': { parameters: PROBLEMS, steps: [addFurnishedPlan], text: 'Tap the plan to move it' },
+  'plan-edit': {
+    parameters: PROBLEMS,
+    steps: [addPlanWithLightMarkers],
+    text: 'Tap the plan to move it',
+  },
   plan: {
     parameters: PROBLEMS,
-    steps: [addFurnishedPlan, createPressStep('Done')],
+    steps: [addPlanWithLightMarkers, createPressStep('Done')],
     text: 'Changing soon',
   },
   'plan-marker': {
-    steps: [addFurnishedPlan, createPressStep('Done', /^Spotlights, /)],
+    steps: [addPlanWithLightMarkers, createPressStep('Done', /^Spotlights, /)],
     text: 'Power',
   },
   'plan-removed-device': {
@@ -128,7 +132,7 @@ export const PLAN_SCENARIOS = {
     text: 'This can take a minute',
   },
   'plan-downloading': {
-    steps: [addFurnishedPlan, createPressStep('Done'), replacePlanImage],
+    steps: [addPlanWithLightMarkers, createPressStep('Done'), replacePlanImage],
     text: 'Downloading from iCloud',
   },
   'plan-deleted': {
@@ -137,7 +141,7 @@ export const PLAN_SCENARIOS = {
   },
   plans: {
     parameters: PROBLEMS,
-    steps: [addFurnishedPlan, createPressStep('Back')],
+    steps: [addPlanWithLightMarkers, createPressStep('Back')],
     text: '5 devices',
   },
   'plans-account-changed': {

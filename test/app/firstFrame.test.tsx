@@ -28,7 +28,7 @@ test('a tab is selected before its screen renders', async () => {
   expect(screen.queryByRole('searchbox')).toBeNull();
 });
 
-test('the later of two quick tab presses wins', async () => {
+test('two tab presses in one frame open the second tab', async () => {
   await renderApp(home);
 
   await pressWithoutWaiting('button', 'Devices');
